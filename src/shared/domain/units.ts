@@ -1,0 +1,4 @@
+export const INCHES_PER_FOOT = 12;
+export const METERS_PER_FOOT = 0.3048;
+export const SQUARE_METERS_PER_SQUARE_FOOT = METERS_PER_FOOT ** 2;
+export const LITERS_PER_GALLON = 3.785411784;
