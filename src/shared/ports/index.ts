@@ -1,0 +1,12 @@
+export type * from './billing';
+export type * from './device';
+export * from './files';
+export * from './notifications';
+export type * from './passkeys';
+export type * from './push';
+export type * from './services';
+export { ServicesProvider, useServices } from './ServicesProvider';
+export type * from './storage';
+export type * from './subscription';
+export { useToday } from './useToday';
+export type * from './views';

@@ -1,0 +1,16 @@
+import type { Unsubscribe } from './subscription';
+
+export interface PushMessage {
+  title: string;
+  body: string;
+  /** A `newel://` link to the screen that the message is about. */
+  link?: string;
+}
+
+/** Remote notifications. */
+export interface Push {
+  /** Resolves to whether permission is granted. */
+  requestPermission(): Promise<boolean>;
+  getToken(): Promise<string | null>;
+  onMessage(listener: (message: PushMessage) => void): Unsubscribe;
+}

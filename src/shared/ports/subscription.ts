@@ -1,0 +1,2 @@
+/** Removes the listener that was registered by the call that returned it. */
+export type Unsubscribe = () => void;
