@@ -1,0 +1,8 @@
+export {
+  findTemplateItem,
+  getProjectTemplate,
+  listTemplateItems,
+  PROJECT_TEMPLATES,
+} from './domain/catalog';
+export type { ProjectTemplate, TemplateItem, TemplatePhase } from './domain/templateSchema';
+export { default as templatesStrings } from './locales/en.json';
