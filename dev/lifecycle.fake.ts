@@ -1,0 +1,20 @@
+import { createEmitter } from '@/shared/infrastructure/emitter';
+import type { AppLifecycle } from '@/shared/ports';
+
+export interface FakeLifecycle extends AppLifecycle {
+  setInForeground(isInForeground: boolean): void;
+}
+
+export function createFakeLifecycle(): FakeLifecycle {
+  const changes = createEmitter<boolean>();
+  let isInForeground = true;
+
+  return {
+    isInForeground: () => isInForeground,
+    subscribe: changes.subscribe,
+    setInForeground(value) {
+      isInForeground = value;
+      changes.emit(value);
+    },
+  };
+}
