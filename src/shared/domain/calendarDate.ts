@@ -16,12 +16,11 @@ const toDayNumber = memoize(
     moment.utc(date, CALENDAR_DATE_FORMAT).valueOf() / MILLISECONDS_PER_DAY,
 );
 
-const fromDayNumber = memoize(
-  (dayNumber: number): CalendarDate =>
-    moment
-      .utc(dayNumber * MILLISECONDS_PER_DAY)
-      .locale('en')
-      .format(CALENDAR_DATE_FORMAT),
+const fromDayNumber = memoize((dayNumber: number): CalendarDate =>
+  moment
+    .utc(dayNumber * MILLISECONDS_PER_DAY)
+    .locale('en')
+    .format(CALENDAR_DATE_FORMAT),
 );
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {

@@ -1,0 +1,2 @@
+/** The stack screens of each feature. */
+export const featureRoutes = {};

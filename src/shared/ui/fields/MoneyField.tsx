@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import {
+  fromMilliunits,
+  getCurrencyDecimals,
+  MAX_AMOUNT,
+  toMilliunits,
+} from '@/shared/domain/money';
+import { useFormatters } from '@/shared/i18n/useFormatters';
+
+import { NumberField, type NumberFieldProps } from './NumberField';
+
+/** A field for an amount in the home's currency. `value` is in milliunits. */
+export function MoneyField({
+  value,
+  onChange,
+  ...fieldProps
+}: Omit<NumberFieldProps, 'decimalCount'>): ReactNode {
+  const { currency } = useFormatters();
+  const changeAmount = (amount: number | null): void => {
+    if (amount === null) onChange(null);
+    else if (amount <= MAX_AMOUNT) onChange(toMilliunits(amount));
+  };
+  return (
+    <NumberField
+      value={value === null ? null : fromMilliunits(value)}
+      onChange={changeAmount}
+      decimalCount={getCurrencyDecimals(currency)}
+      suffix={currency}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+
+import { parseDecimal, roundTo } from '@/shared/domain/decimal';
+
+import type { FieldProps } from './FieldFrame';
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface NumberFieldProps
+  extends FieldProps<number | null>, Omit<TextFieldProps, 'value' | 'onChange'> {
+  decimalCount?: number;
+}
+
+/** A field for a number ≥ 0. It ignores any keystroke or paste that would not leave one. */
+export function NumberField({
+  value,
+  onChange,
+  decimalCount = 2,
+  ...fieldProps
+}: NumberFieldProps): ReactNode {
+  const [typedText, setTypedText] = useState('');
+  const shownValue = value === null ? null : roundTo(value, decimalCount);
+  // The typed text is kept while it still means `value`, so that "1." and "1,50" survive a render.
+  const text = parseDecimal(typedText) === shownValue ? typedText : String(shownValue ?? '');
+  const pattern = decimalCount > 0 ? new RegExp(`^\\d*([.,]\\d{0,${decimalCount}})?$`) : /^\d*$/;
+
+  const changeText = (nextText: string): void => {
+    if (!pattern.test(nextText)) return;
+    setTypedText(nextText);
+    onChange(parseDecimal(nextText));
+  };
+
+  return (
+    <TextField
+      value={text}
+      onChange={changeText}
+      inputMode={decimalCount > 0 ? 'decimal' : 'numeric'}
+      maxLength={13}
+      selectTextOnFocus
+      {...fieldProps}
+    />
+  );
+}

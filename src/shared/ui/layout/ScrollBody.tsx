@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+
+import { FLOATING_BUTTON_CLEARANCE } from '../primitives/FloatingButton';
+import { useThemeColors } from '../theme/colors';
+import { useBottomInset } from './useBottomInset';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface ScrollBodyProps {
+  children: ReactNode;
+  hasFloatingButton?: boolean;
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A screen's scrolling content, with the gutter and a gap between children. */
+export function ScrollBody({
+  children,
+  hasFloatingButton = false,
+  onRefresh,
+}: ScrollBodyProps): ReactNode {
+  const colors = useThemeColors();
+  const refresh = usePullToRefresh(onRefresh);
+  const paddingBottom = useBottomInset() + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 24);
+  return (
+    <ScrollView
+      tabIndex={0}
+      className="flex-1"
+      contentContainerClassName="grow"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        onRefresh && <RefreshControl {...refresh} tintColor={colors['muted-foreground']} />
+      }
+    >
+      <View className="grow gap-3 px-gutter pt-3" style={{ paddingBottom }}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,63 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getLaterDate, type CalendarDate } from '@/shared/domain/calendarDate';
+import { useServices, useToday } from '@/shared/ports';
+
+import { CardList } from '../lists/CardList';
+import { ListRow } from '../lists/ListRow';
+import { Sheet } from './Sheet';
+
+export interface DatePromptProps {
+  title: string;
+  value: CalendarDate | null;
+  minimumDate?: CalendarDate;
+  onChange: (date: CalendarDate) => void;
+  onClear?: () => void;
+  onClose: () => void;
+}
+
+/** Opens the platform's date picker. A date that can be cleared first offers Change and Remove. */
+export function DatePrompt({
+  title,
+  value,
+  minimumDate,
+  onChange,
+  onClear,
+  onClose,
+}: DatePromptProps): ReactNode {
+  const { t } = useTranslation();
+  const { DatePicker } = useServices().views;
+  const today = useToday();
+  const [isChanging, setIsChanging] = useState(false);
+
+  const picker = (
+    <DatePicker
+      title={title}
+      value={value ?? getLaterDate(today, minimumDate ?? today)}
+      minimumDate={minimumDate}
+      onChange={date => {
+        onClose();
+        onChange(date);
+      }}
+      onClose={onClose}
+    />
+  );
+  if (!value || !onClear) return picker;
+
+  const clearDate = (): void => {
+    onClose();
+    onClear();
+  };
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <CardList>
+        <ListRow icon={Calendar} title={t('changeDate')} onPress={() => setIsChanging(true)} />
+        <ListRow icon={CalendarX} title={t('removeDate')} onPress={clearDate} />
+      </CardList>
+      {isChanging && picker}
+    </Sheet>
+  );
+}
