@@ -1,0 +1,1 @@
+"""Appliance recalls: the bundled CPSC data set, matching and the check job."""

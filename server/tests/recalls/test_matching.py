@@ -1,0 +1,135 @@
+"""Each case imports a fictional notice, then checks what an owner might type."""
+
+import pytest
+
+from newel.recalls.cpsc import Notice
+from newel.recalls.extraction.notices import extract_recall
+from newel.recalls.facts import HazardCategory
+from newel.recalls.matching import find_recall_numbers
+
+SERIAL_TABLE = (
+    "Recalled units: Model Number UPC Serial Number Range "
+    "OV100W 012345678905 KD2200001 through KD2299999 OV200W 012345678912 KD2300001 to KD2300450"
+)
+PREFIX_TABLE = (
+    "Recalled units: Brand Model Number Begins With Serial Number Begins With "
+    "Acme OV41, OV42 AL1, BL1, CL1 Zenko ZK7 AL2, BL2, CL2"
+)
+LETTER_TABLE = "Units: Serial Numbers ENDING with Model Numbers BEGINNING with QA, QB, QC RT, RV"
+FOOTNOTE_TABLE = (
+    "Units: Model number beginning with Serial number range *marks units of an earlier notice. "
+    "OV41T OV42T OV43T OV44T"
+)
+
+
+@pytest.fixture
+def is_recalled(build_row):
+    def check(description, model_number, brand="Acme"):
+        recall = extract_recall(Notice.model_validate(build_row(description)))
+        return find_recall_numbers([recall], brand, model_number) == ["99001"]
+
+    return check
+
+
+@pytest.mark.parametrize(
+    ("description", "model_number"),
+    [
+        pytest.param("The models are OV100, OV200 and OV300.", "OV300", id="list"),
+        pytest.param("Model OV-100W is affected.", " ov 100w ", id="case-and-punctuation"),
+        pytest.param("Model number 20481 is affected.", "20481", id="numeric"),
+        pytest.param("Model number OV 192 T is affected.", "OV192T", id="spaces"),
+        pytest.param("The OV100W oven is affected.", "OV100W", id="unlabeled"),
+        pytest.param("Item number 55120 is affected.", "55120", id="item-number"),
+        pytest.param("Models beginning with OV4 are affected.", "OV4550SS", id="prefix"),
+        pytest.param("Model OV150* is affected.", "OV150B1", id="star"),
+        pytest.param("Model OVxx3B is affected.", "OV123B", id="inner-wildcard"),
+        pytest.param("Model OV100SS/AA is affected.", "OV100SS", id="region-omitted"),
+        pytest.param("Model OV100SS is affected.", "OV100SS/AA", id="region-added"),
+        pytest.param("Model OV-180(A) is affected.", "OV-180", id="optional-part"),
+        pytest.param("Model OVN9700 is affected.", "OVN9700AWW", id="color-suffix"),
+        pytest.param("Model OVN520PADM is affected.", "OVN520PADM7", id="revision-suffix"),
+        pytest.param("Models 460100 through 460110 are affected.", "460105", id="model-range"),
+        pytest.param("This recall involves Vesta 80 and Vesta 90 ovens.", "Vesta 90", id="named"),
+        pytest.param("Models OV100 (serial numbers 101 to 900), OV200.", "OV200", id="inline"),
+        pytest.param(SERIAL_TABLE, "OV200W", id="table"),
+        pytest.param(PREFIX_TABLE, "OV4250", id="prefix-table"),
+        pytest.param(LETTER_TABLE, "RV2100", id="letter-table"),
+        pytest.param(FOOTNOTE_TABLE, "OV43T55UC", id="footnote-after-header"),
+    ],
+)
+def test_finds_a_recalled_model(is_recalled, description, model_number):
+    assert is_recalled(description, model_number)
+
+
+@pytest.mark.parametrize(
+    ("description", "model_number"),
+    [
+        pytest.param("Model OV100W is affected.", "OV101W", id="one-digit-off"),
+        pytest.param("Model OV100W is affected.", "OV100", id="incomplete"),
+        pytest.param("Model OV100W is affected.", "*", id="typed-wildcard"),
+        pytest.param("Model OV100W with serial number KD4410.", "KD4410", id="serial"),
+        pytest.param("Model OV100W with date code 2241B.", "2241B", id="date-code"),
+        pytest.param("Model OV100W was sold in 2019 and 2020.", "2019", id="year"),
+        pytest.param("Model OV100W draws 1500 watts.", "1500", id="quantity"),
+        pytest.param("Models beginning with 012345.", "012345678905", id="upc-under-prefix"),
+        pytest.param(SERIAL_TABLE, "KD2200001", id="table-serial"),
+        pytest.param(SERIAL_TABLE, "012345678905", id="table-upc"),
+        pytest.param(PREFIX_TABLE, "BL123456", id="table-serial-prefix"),
+        pytest.param(LETTER_TABLE, "QB2100", id="table-serial-letters"),
+        pytest.param(
+            "Models begin with OV2. Serial numbers are OV2000100 through OV2000900.",
+            "OV2000100",
+            id="serial-under-prefix",
+        ),
+        pytest.param(
+            "Model OV100W is affected. Model OV100W-B is not included.", "OV100W-B", id="excluded"
+        ),
+        pytest.param(
+            "Models begin with OV4. Models ending with an E are not included.",
+            "OV450E",
+            id="excluded-ending",
+        ),
+    ],
+)
+def test_ignores_what_is_not_a_recalled_model(is_recalled, description, model_number):
+    assert not is_recalled(description, model_number)
+
+
+def test_a_repaired_subset_does_not_clear_the_model(is_recalled):
+    description = "Model OV100W is affected. OV100W ovens with a blue dot are not included."
+    assert is_recalled(description, "OV100W")
+
+
+@pytest.mark.parametrize("brand", ["acme", "Acme Appliance Co.", "ACME Gallery", "zen ko"])
+def test_accepts_a_spelling_of_the_brand(is_recalled, brand):
+    assert is_recalled("This recall involves Zen-Ko brand ovens, model OV100.", "OV100", brand)
+
+
+@pytest.mark.parametrize("brand", ["Zenko", "Acm", "Ovens", "Inc.", ""])
+def test_rejects_another_brand(is_recalled, brand):
+    assert not is_recalled("This recall involves ovens, model OV100.", "OV100", brand)
+
+
+def test_ge_matches_general_electric(is_recalled):
+    assert is_recalled("This recall involves General Electric ovens, model OV100.", "OV100", "GE")
+
+
+def test_finds_a_brand_that_only_a_table_row_names(is_recalled):
+    assert is_recalled(PREFIX_TABLE, "ZK700", "Zenko")
+
+
+def test_rejects_the_model_of_another_table_row(is_recalled):
+    assert not is_recalled(PREFIX_TABLE, "OV4250", "Zenko")
+
+
+@pytest.mark.parametrize(
+    ("title", "expected"),
+    [
+        ("Acme Recalls Ovens Due to Fire and Burn Hazards", HazardCategory.FIRE),
+        ("Acme Recalls Fire Extinguishers Due to Impact Hazard", HazardCategory.IMPACT),
+        ("Acme Recalls Alarms Due to Failure to Alert to a Fire", HazardCategory.ALARM_FAILURE),
+        ("Acme Recalls Ovens", HazardCategory.OTHER),
+    ],
+)
+def test_classifies_the_hazard(build_row, title, expected):
+    assert extract_recall(Notice.model_validate(build_row(Title=title))).hazard is expected
