@@ -1,0 +1,1 @@
+"""Decides what each role and plan may read and write."""

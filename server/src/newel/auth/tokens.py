@@ -1,0 +1,40 @@
+"""Session tokens: JWTs that name a user and one of their sessions."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+import jwt
+
+from newel.context import AppContext
+from newel.errors import UnauthorizedError
+
+ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True, slots=True)
+class TokenClaims:
+    user_id: UUID
+    session_id: UUID
+
+
+def encode_token(context: AppContext, claims: TokenClaims, expires_at: datetime) -> str:
+    payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "exp": expires_at}
+    return jwt.encode(payload, context.settings.token_secret.get_secret_value(), ALGORITHM)
+
+
+def decode_token(context: AppContext, token: str) -> TokenClaims:
+    """Check the signature and expiry of `token`. Only the database knows if it was revoked."""
+    try:
+        payload = jwt.decode(
+            token,
+            context.settings.token_secret.get_secret_value(),
+            [ALGORITHM],
+            # PyJWT would compare `exp` with the system clock instead of the clock port.
+            options={"require": ["sub", "sid", "exp"], "verify_exp": False},
+        )
+    except jwt.InvalidTokenError:
+        raise UnauthorizedError("invalid_token", "the bearer token is invalid") from None
+    if payload["exp"] <= context.ports.clock.get_time().timestamp():
+        raise UnauthorizedError("invalid_token", "the bearer token has expired")
+    return TokenClaims(UUID(payload["sub"]), UUID(payload["sid"]))

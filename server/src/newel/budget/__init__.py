@@ -1,0 +1,1 @@
+"""Expenses, labor, professionals and budget alerts."""

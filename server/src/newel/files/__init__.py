@@ -1,0 +1,1 @@
+"""Receipts, documents and photos."""

@@ -1,0 +1,10 @@
+from newel.files.models import FileDoc, FileDocFields, FileDocServerFields
+from newel.sync.entity import Entity
+from newel.sync.rules import build_author_rule
+
+FILE_DOC = Entity(
+    FileDoc,
+    FileDocFields,
+    server_fields=FileDocServerFields,
+    rules=[build_author_rule("uploader_id")],
+)

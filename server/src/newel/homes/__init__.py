@@ -1,0 +1,1 @@
+"""Homes, the unit of sync and of sharing."""

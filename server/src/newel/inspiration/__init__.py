@@ -1,0 +1,1 @@
+"""Inspiration boards and pins."""

@@ -1,0 +1,7 @@
+from newel.inspiration.models import Board, BoardFields, InspirationPin, InspirationPinFields
+from newel.sync.entity import Entity
+
+BOARD = Entity(Board, BoardFields)
+INSPIRATION_PIN = Entity(
+    InspirationPin, InspirationPinFields, list_references={"room_ids": "room", "item_ids": "item"}
+)

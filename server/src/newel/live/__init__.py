@@ -1,0 +1,1 @@
+"""Change notices, from Redis pub/sub to WebSockets."""

@@ -1,0 +1,31 @@
+"""Builds a message from the templates `<name>.txt` (whose first line is the subject) and `.html`."""
+
+from email.message import EmailMessage
+from email.utils import format_datetime, make_msgid, parseaddr
+
+from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+
+from newel.context import AppContext
+
+_templates = Environment(
+    loader=PackageLoader("newel.mail"), autoescape=select_autoescape(), undefined=StrictUndefined
+)
+
+
+def compose_message(
+    context: AppContext, template_name: str, recipient: str, **values: object
+) -> EmailMessage:
+    subject, _, text = (
+        _templates.get_template(f"{template_name}.txt").render(values).partition("\n")
+    )
+    sender = context.settings.mail_from
+    message = EmailMessage()
+    message["From"] = sender
+    message["To"] = recipient
+    message["Subject"] = " ".join(subject.split())
+    message["Date"] = format_datetime(context.ports.clock.get_time())
+    message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
+    message.set_content(text.lstrip())
+    html = _templates.get_template(f"{template_name}.html").render(values)
+    message.add_alternative(html, subtype="html")
+    return message

@@ -1,0 +1,1 @@
+"""Purchases and plan changes."""

@@ -1,0 +1,1 @@
+"""Date changes that contractors propose."""

@@ -1,0 +1,3 @@
+from newel.sync.changes import Observer
+
+OBSERVERS: list[Observer] = []

@@ -1,0 +1,1 @@
+"""Push tokens and push messages."""

@@ -1,0 +1,32 @@
+"""Configuration. Each field is read from the environment variable of the same name."""
+
+from pydantic import SecretStr
+from pydantic_settings import BaseSettings
+
+
+class DatabaseSettings(BaseSettings):
+    """All that `newel migrate` needs."""
+
+    database_url: str
+    database_pool_size: int = 10
+
+
+class Settings(DatabaseSettings):
+    redis_url: str
+    # Prefixes the job queue and the notice channel, so that deployments can share a Redis.
+    redis_namespace: str = "newel"
+
+    # Signs session tokens and keys the hashes of sign-in codes.
+    token_secret: SecretStr
+
+    mail_from: str
+    mailbox_domain: str
+
+    passkey_rp_id: str
+    # Origins besides `https://<passkey_rp_id>` and those of the Android certificates.
+    passkey_extra_origins: list[str] = []
+    # `<team id>.<bundle id>` of each iOS app.
+    apple_app_ids: list[str] = []
+    android_package_name: str = "app.newel.mobile"
+    # SHA-256 fingerprints of the signing certificates, as colon-separated hexadecimal.
+    android_certificate_fingerprints: list[str] = []

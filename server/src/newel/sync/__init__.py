@@ -1,0 +1,1 @@
+"""The sync engine: per-field merge on write, revision cursor on read."""

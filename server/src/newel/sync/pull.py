@@ -1,0 +1,97 @@
+"""Reads the rows that changed after a revision."""
+
+from dataclasses import dataclass
+from functools import cache, lru_cache
+from typing import Any
+
+from sqlalchemy import ColumnElement, Executable, and_, bindparam, select, union_all
+
+from newel.access.home_access import HomeAccess
+from newel.access.policies import POLICIES
+from newel.entities import ENTITIES
+from newel.sync.entity import Entity, Row
+from newel.sync.head import HomeHead
+from newel.transaction import Transaction
+
+PAGE_ROW_COUNT = 1_000
+
+
+@dataclass(frozen=True, slots=True)
+class Page:
+    rows: dict[Entity, list[Row]]
+    revision: int
+    has_more: bool = False
+    is_snapshot: bool = False
+
+
+async def pull_page(transaction: Transaction, access: HomeAccess, since: int) -> Page:
+    """Read the next page after revision `since`.
+
+    Every query is bounded by the head that was read before it. A row that is written meanwhile
+    moves past that head, so the next pull returns it, and no consistent snapshot is needed.
+    """
+    head = access.head
+    if since == head.revision:
+        return Page({}, since)
+    # A cursor past the head means that the database was restored from a backup.
+    if access.is_contractor or since > head.revision:
+        return await _read_snapshot(transaction, access)
+
+    entities = tuple(e for e in ENTITIES if head.entity_revisions.get(e.name, 0) > since)
+    page_end = await _find_page_end(transaction, head, entities, since)
+    parameters = {"home_id": head.home_id, "since": since, "until": page_end}
+    rows = {
+        entity: await transaction.fetch_rows(_build_rows_query(entity), parameters)
+        for entity in entities
+    }
+    return Page(rows, page_end, has_more=page_end < head.revision)
+
+
+async def _find_page_end(
+    transaction: Transaction, head: HomeHead, entities: tuple[Entity, ...], since: int
+) -> int:
+    """Return the revision of the page's last row. A page never splits a revision."""
+    if head.revision == since + 1:
+        return head.revision
+    parameters = {
+        "home_id": head.home_id,
+        "since": since,
+        "until": head.revision,
+        "offset": PAGE_ROW_COUNT - 1,
+    }
+    rows = await transaction.fetch_rows(_build_page_end_query(entities), parameters)
+    return int(rows[0]["revision"]) if rows else head.revision
+
+
+async def _read_snapshot(transaction: Transaction, access: HomeAccess) -> Page:
+    rows = {}
+    for entity in ENTITIES:
+        statement = entity.select_rows.where(entity.table.c.home_id == access.home_id)
+        if access.is_contractor:
+            if POLICIES[entity].contractor is None:
+                continue
+            statement = statement.where(entity.table.c.deleted_at.is_(None))
+        rows[entity] = await transaction.fetch_rows(statement)
+    return Page(rows, access.head.revision, is_snapshot=True)
+
+
+def _build_range_condition(entity: Entity) -> ColumnElement[Any]:
+    columns = entity.table.c
+    return and_(
+        columns.home_id == bindparam("home_id"),
+        columns.revision > bindparam("since"),
+        columns.revision <= bindparam("until"),
+    )
+
+
+@cache
+def _build_rows_query(entity: Entity) -> Executable:
+    return entity.select_rows.where(_build_range_condition(entity))
+
+
+@lru_cache(maxsize=256)
+def _build_page_end_query(entities: tuple[Entity, ...]) -> Executable:
+    revisions = union_all(
+        *(select(e.table.c.revision).where(_build_range_condition(e)) for e in entities)
+    ).subquery()
+    return select(revisions).order_by(revisions.c.revision).offset(bindparam("offset")).limit(1)

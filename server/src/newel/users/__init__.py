@@ -1,0 +1,1 @@
+"""User profiles and account deletion."""

@@ -1,0 +1,36 @@
+"""The arq worker."""
+
+from datetime import UTC
+
+from arq.worker import Worker
+
+from newel.auth import jobs as auth
+from newel.context import AppContext
+from newel.files import jobs as files
+from newel.mailbox import jobs as mailbox
+from newel.members import jobs as members
+from newel.proposals import jobs as proposals
+from newel.push import jobs as push
+from newel.recalls import jobs as recalls
+from newel.users import jobs as users
+
+POLL_INTERVAL_SECONDS = 0.2
+
+_JOB_MODULES = (auth, files, mailbox, members, proposals, push, recalls, users)
+
+
+def create_worker(context: AppContext, *, is_burst: bool = False) -> Worker:
+    """Create a worker. With `is_burst` it runs no cron job, and stops once the queue is empty."""
+    cron_jobs = [cron_job for module in _JOB_MODULES for cron_job in module.CRON_JOBS]
+    return Worker(
+        functions=[job for module in _JOB_MODULES for job in module.JOBS],
+        cron_jobs=None if is_burst else cron_jobs,
+        redis_pool=context.redis,
+        queue_name=context.job_queue_name,
+        ctx={"app": context},
+        burst=is_burst,
+        poll_delay=0 if is_burst else POLL_INTERVAL_SECONDS,
+        keep_result=0,
+        handle_signals=False,
+        timezone=UTC,
+    )
