@@ -33,6 +33,7 @@ export {
   OptionRow,
   TextRow,
 } from './lists/editableRows';
+export { GroupedList } from './lists/GroupedList';
 export { ListRow, type ListRowProps } from './lists/ListRow';
 export { Section, SectionHeader } from './lists/Section';
 export { StatRow, type Stat } from './lists/StatRow';
