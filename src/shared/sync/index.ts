@@ -1,0 +1,34 @@
+export { DataProvider } from './DataProvider';
+export type { SyncEngine } from './engine/syncEngine';
+export type { SyncEvents } from './engine/syncEvents';
+export { HomeScope, useSyncEngine } from './hooks/runtimeContext';
+export { useCommit } from './hooks/useCommit';
+export type { Commit, CommitOptions } from './hooks/useCommit';
+export {
+  isProjectEditable,
+  useActiveHome,
+  useActiveHomeId,
+  useHasLoadedHomes,
+  useHomes,
+  useIsProjectEditable,
+} from './hooks/useHomes';
+export { useHomeReader, useRow, useRows, useRowsBy, useRowSyncState } from './hooks/useRows';
+export {
+  useApi,
+  useIsSessionExpired,
+  useIsSignedIn,
+  useIsSignedOut,
+  useSessionActions,
+  useSessionUser,
+  useUserStore,
+} from './hooks/useSession';
+export { useSyncEvent } from './hooks/useSyncEvent';
+export { useIsOnline, useSyncStatus } from './hooks/useSyncStatus';
+export type { SyncStatus } from './hooks/useSyncStatus';
+export type { HomeDetails } from './local/homeDetails';
+export type { RowSyncState } from './local/records';
+export { getUserDirectory } from './runtime/userRuntime';
+export { useDeviceOnlyRowCount, usePendingEntries, useSyncFailures } from './hooks/useUnsentEdits';
+export type { BlockedGroup } from './local/dependencies';
+export type { OutboxEntry, Refusal, StampedChange } from './local/records';
+export { PLAN_LIMIT_STATUS } from './engine/planChanges';
