@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode, hasErrorStatus, useRequestFailureText } from '@/shared/api';
+
+/** Returns a function that explains a failed sign-in request, or undefined for no error. */
+export function useSignInErrorText(): (error: Error | null) => string | undefined {
+  const { t } = useTranslation('auth');
+  const getFailureText = useRequestFailureText();
+  return error => {
+    if (hasErrorCode(error, 'invalid_code')) return t('errors.invalidCode');
+    if (hasErrorStatus(error, 422)) return t('errors.invalidEmail');
+    if (hasErrorStatus(error, 429)) return t('errors.tooManyCodes');
+    return error ? getFailureText(error) : undefined;
+  };
+}

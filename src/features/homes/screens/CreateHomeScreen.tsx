@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  EmptyState,
+  Footer,
+  Screen,
+  ScrollBody,
+  SegmentedControl,
+  SelectField,
+  StackHeader,
+  Text,
+  TextField,
+  useFormField,
+} from '@/shared/ui';
+
+import { HouseIllustration } from '../components/HouseIllustration';
+import { useCreateHomeForm } from '../hooks/useCreateHomeForm';
+import { useCurrencyChoices, useUnitChoices } from '../hooks/useHomeChoices';
+
+export function CreateHomeScreen(): ReactNode {
+  const { t } = useTranslation('homes');
+  const form = useCreateHomeForm();
+  const nameField = useFormField(form.control, 'name');
+  const unitsField = useFormField(form.control, 'units');
+  const currencyField = useFormField(form.control, 'currency');
+  const unitChoices = useUnitChoices();
+  const currencyChoices = useCurrencyChoices(currencyField.value);
+  return (
+    <Screen>
+      <StackHeader isModal />
+      <ScrollBody>
+        <EmptyState
+          illustration={<HouseIllustration />}
+          title={t('create.title')}
+          message={t('create.message')}
+        />
+        <TextField
+          label={t('fields.name')}
+          selectTextOnFocus
+          autoCapitalize="words"
+          {...nameField}
+        />
+        <SelectField label={t('fields.currency')} options={currencyChoices} {...currencyField} />
+        <SegmentedControl label={t('fields.units')} options={unitChoices} {...unitsField} />
+      </ScrollBody>
+      <Footer>
+        {form.error ? (
+          <Text variant="secondary" color="destructive" role="alert" className="text-center">
+            {form.error}
+          </Text>
+        ) : null}
+        <Button label={t('create.submit')} isBusy={form.isCreating} onPress={form.createHome} />
+      </Footer>
+    </Screen>
+  );
+}
