@@ -1,2 +1,8 @@
+import { authRoutes } from '@/features/auth';
+import { homesRoutes } from '@/features/homes';
+
 /** The stack screens of each feature. */
-export const featureRoutes = {};
+export const featureRoutes = {
+  ...authRoutes,
+  ...homesRoutes,
+};
