@@ -5,11 +5,17 @@ import { useDeviceSettings, watchSetting } from './settingsStore';
 
 const { classList, style } = document.documentElement;
 
+/** On the web, NativeWind sets the `dark` class only for an explicit choice, not for "system". */
 function followSystemColorScheme(): void {
-  const darkQuery = matchMedia('(prefers-color-scheme: dark)');
-  const applyColorScheme = (): void => colorScheme.set(darkQuery.matches ? 'dark' : 'light');
-  darkQuery.addEventListener('change', applyColorScheme);
-  applyColorScheme();
+  function updateDarkClass(): void {
+    classList.toggle('dark', colorScheme.get() === 'dark');
+  }
+  colorScheme.set('system');
+  updateDarkClass();
+  matchMedia('(prefers-color-scheme: dark)').addEventListener('change', updateDarkClass);
+  new MutationObserver(updateDarkClass).observe(document.documentElement, {
+    attributeFilter: ['class'],
+  });
 }
 
 function emulateFontScale(): void {
@@ -20,7 +26,8 @@ function emulateFontScale(): void {
   Dimensions.addEventListener('change', overrideFontScale);
 
   watchSetting('fontScale', fontScale => {
-    style.setProperty('--font-scale', String(fontScale));
+    // Only text is sized in rem.
+    style.fontSize = `${fontScale * 100}%`;
     overrideFontScale();
     visualViewport?.dispatchEvent(new Event('resize'));
   });

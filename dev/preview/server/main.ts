@@ -64,9 +64,9 @@ async function startPreviewServer(): Promise<void> {
     if (resource === undefined) {
       metro.middleware(request, response, error => response.writeHead(error ? 500 : 404).end());
     } else {
-      sendResource(resource, response);
+      void sendResource(resource, response);
     }
   }).listen(Number(environment.PREVIEW_PORT), 'localhost');
 }
 
-startPreviewServer();
+void startPreviewServer();
