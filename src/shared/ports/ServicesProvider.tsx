@@ -1,9 +1,13 @@
 import { createContext, useContext } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { Context, ReactElement, ReactNode } from 'react';
+
+import type { CalendarDate } from '@/shared/domain/calendarDate';
 
 import type { Services } from './services';
+import { useCurrentDate } from './useCurrentDate';
 
 const ServicesContext = createContext<Services | null>(null);
+const TodayContext = createContext<CalendarDate | null>(null);
 
 interface ServicesProviderProps {
   services: Services;
@@ -11,13 +15,27 @@ interface ServicesProviderProps {
 }
 
 export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
-  return <ServicesContext value={services}>{children}</ServicesContext>;
+  const today = useCurrentDate(services.clock, services.lifecycle);
+  return (
+    <ServicesContext value={services}>
+      <TodayContext value={today}>{children}</TodayContext>
+    </ServicesContext>
+  );
+}
+
+function useProvidedValue<Value>(context: Context<Value | null>): Value {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error('useServices and useToday require a ServicesProvider ancestor');
+  }
+  return value;
 }
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (services === null) {
-    throw new Error('useServices must be called inside a ServicesProvider');
-  }
-  return services;
+  return useProvidedValue(ServicesContext);
+}
+
+/** Today in the device's time zone. Updates at midnight and on return from the background. */
+export function useToday(): CalendarDate {
+  return useProvidedValue(TodayContext);
 }

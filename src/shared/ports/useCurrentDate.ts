@@ -3,17 +3,15 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { toCalendarDate } from '@/shared/domain/calendarDate';
 import type { CalendarDate } from '@/shared/domain/calendarDate';
 
-import { useServices } from './ServicesProvider';
+import type { AppLifecycle, Clock } from './device';
 import type { Unsubscribe } from './subscription';
 
 function getMillisecondsUntilMidnight(now: number): number {
   return new Date(now).setHours(24, 0, 0, 0) - now;
 }
 
-/** Today in the device's time zone. Updates at midnight and on return from the background. */
-export function useToday(): CalendarDate {
-  const { clock, lifecycle } = useServices();
-
+/** Holds the app's one midnight timer. Components read the result through `useToday`. */
+export function useCurrentDate(clock: Clock, lifecycle: AppLifecycle): CalendarDate {
   const subscribe = useCallback(
     (onChange: () => void): Unsubscribe => {
       let timer: ReturnType<typeof setTimeout> | undefined;

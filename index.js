@@ -1,0 +1,6 @@
+import './global.css';
+
+import { createNativeServices } from './src/app/nativeServices';
+import { registerApp } from './src/app/registerApp';
+
+registerApp(createNativeServices());
