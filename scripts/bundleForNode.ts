@@ -12,16 +12,23 @@ const PROJECT_ROOT = path.resolve(__dirname, '..');
 const dropUnusedModules: Plugin = {
   name: 'drop-unused-modules',
   setup(builder) {
-    builder.onResolve({ filter: /.*/ }, async ({ path: specifier, kind, resolveDir, pluginData }) => {
-      if (pluginData?.isResolving || kind === 'entry-point') {
-        return undefined;
-      }
-      const isPackage = !/^(\.|\/|@\/)/.test(specifier);
-      const resolution = isPackage
-        ? { external: true }
-        : await builder.resolve(specifier, { kind, resolveDir, pluginData: { isResolving: true } });
-      return { ...resolution, sideEffects: false };
-    });
+    builder.onResolve(
+      { filter: /.*/ },
+      async ({ path: specifier, kind, resolveDir, pluginData }) => {
+        if (pluginData?.isResolving || kind === 'entry-point') {
+          return undefined;
+        }
+        const isPackage = !/^(\.|\/|@\/)/.test(specifier);
+        const resolution = isPackage
+          ? { external: true }
+          : await builder.resolve(specifier, {
+              kind,
+              resolveDir,
+              pluginData: { isResolving: true },
+            });
+        return { ...resolution, sideEffects: false };
+      },
+    );
   },
 };
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { CalendarDate } from '@/shared/domain/calendarDate';
 
-import { toSecureEntries } from '../../dev/accounts/storedSession';
+import { buildSecureEntries } from '../../dev/accounts/storedSession';
 import type {} from '../../dev/preview/previewHandle';
 import {
   getClockOffset,
@@ -24,7 +24,9 @@ export class Device {
   /** Opens the app with the session of `user` in the keychain, or signed out for null. */
   async launch(user: TestUser | null, { today, ...settings }: LaunchOptions = {}): Promise<void> {
     const clockOffsetMs = today === undefined ? 0 : getClockOffset(today);
-    const secureEntries = Object.entries(user === null ? {} : toSecureEntries(user.session));
+    const secureEntries = Object.entries(
+      user === null ? {} : await buildSecureEntries(user.session),
+    );
     const entries = [
       [SETTINGS_STORAGE_KEY, JSON.stringify({ isFramed: true, clockOffsetMs, ...settings })],
       ...secureEntries.map(([key, value]) => [SECURE_STORAGE_PREFIX + key, value]),

@@ -18,7 +18,12 @@ function stopPropagation(event: SyntheticEvent): void {
 }
 
 /** Draws in the browser's top layer, above the app's own modals, as a system dialog does. */
-export function SystemDialog({ title, role, onDismiss, children }: SystemDialogProps): ReactElement {
+export function SystemDialog({
+  title,
+  role,
+  onDismiss,
+  children,
+}: SystemDialogProps): ReactElement {
   return createPortal(
     <dialog
       ref={showModal}

@@ -26,7 +26,11 @@ function toNotifeeNotification({ id, title, body, link }: LocalNotification): No
     body,
     data: link === undefined ? {} : { link },
     // Without `pressAction`, a tap on Android does not open the app.
-    android: { channelId: CHANNEL_ID, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+    android: {
+      channelId: CHANNEL_ID,
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
+    },
   };
 }
 

@@ -8,7 +8,9 @@ import { SettingSelect } from '../SettingSelect';
 
 function setSubscribed(isSubscribed: boolean): void {
   const expiresAt = moment().add(1, 'year').valueOf();
-  updateSettings({ entitlement: isSubscribed ? createEntitlement('paid_yearly', expiresAt) : null });
+  updateSettings({
+    entitlement: isSubscribed ? createEntitlement('paid_yearly', expiresAt) : null,
+  });
 }
 
 function StoreControls(): ReactElement {

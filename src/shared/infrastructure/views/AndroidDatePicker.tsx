@@ -5,7 +5,12 @@ import { toCalendarDate, toLocalDate } from '@/shared/domain/calendarDate';
 import type { DatePickerProps } from '@/shared/ports';
 
 /** Opens Android's date dialog once. The library's component reopens it on each new callback. */
-export function AndroidDatePicker({ value, minimumDate, onChange, onClose }: DatePickerProps): null {
+export function AndroidDatePicker({
+  value,
+  minimumDate,
+  onChange,
+  onClose,
+}: DatePickerProps): null {
   const closePicker = useEffectEvent(() => onClose());
 
   const confirmDate = useEffectEvent((date: Date) => {

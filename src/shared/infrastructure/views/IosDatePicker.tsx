@@ -25,7 +25,11 @@ export function IosDatePicker({
   }
 
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label={t('done')} onPress={confirmDate} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t('done')} onPress={confirmDate} />}
+    >
       <View className="items-center">
         <DateTimePicker
           mode="date"
