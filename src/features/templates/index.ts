@@ -1,3 +1,4 @@
+export { TEMPLATE_APPEARANCES } from './components/templateAppearance';
 export {
   findTemplateItem,
   getProjectTemplate,

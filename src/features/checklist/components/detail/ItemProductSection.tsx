@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardList, Section, SwitchRow } from '@/shared/ui';
+
+import { type ItemSectionProps, useItemEditor } from '../../hooks/useItemEditor';
+import { PaintColorRow } from '../editors/PaintColorRow';
+import { ProductIdentityRows } from '../editors/ProductIdentityRows';
+import { WarrantyRow } from '../editors/WarrantyRow';
+
+export function ItemProductSection({ itemId }: ItemSectionProps): ReactNode {
+  const { t } = useTranslation('checklist');
+  const editor = useItemEditor(itemId);
+  if (!editor) {
+    return null;
+  }
+  const { item, isReadOnly, updateItem } = editor;
+
+  return (
+    <Section title={t('product.title')}>
+      <CardList>
+        <PaintColorRow value={item} isReadOnly={isReadOnly} onSave={updateItem} />
+        <WarrantyRow
+          value={item.warrantyUntil}
+          purchaseDate={item.orderDate}
+          isReadOnly={isReadOnly}
+          onChange={warrantyUntil => updateItem({ warrantyUntil })}
+        />
+        {(item.category !== 'paint' || item.isAppliance) && (
+          <>
+            <SwitchRow
+              label={t('product.isAppliance')}
+              description={t('product.isApplianceDescription')}
+              value={item.isAppliance}
+              isDisabled={isReadOnly}
+              onChange={isAppliance => updateItem({ isAppliance })}
+            />
+            <ProductIdentityRows value={item} isReadOnly={isReadOnly} onSave={updateItem} />
+          </>
+        )}
+      </CardList>
+    </Section>
+  );
+}

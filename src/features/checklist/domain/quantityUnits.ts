@@ -1,0 +1,32 @@
+import type { Home } from '@/shared/domain/entities';
+
+export const DEFAULT_UNIT = 'each';
+
+const COUNTABLE_UNITS = [
+  ['bag', 'bags'],
+  ['box', 'boxes'],
+  ['kit', 'kits'],
+  ['lot', 'lots'],
+  ['pack', 'packs'],
+  ['roll', 'rolls'],
+  ['set', 'sets'],
+  ['sheet', 'sheets'],
+  ['tube', 'tubes'],
+] as const;
+
+const SINGULAR_BY_UNIT = new Map<string, string>(
+  COUNTABLE_UNITS.flatMap(([singular, plural]) => [
+    [singular, singular],
+    [plural, singular],
+  ]),
+);
+
+export const SUGGESTED_UNITS: Record<Home['units'], readonly string[]> = {
+  imperial: [DEFAULT_UNIT, 'set', 'box', 'sq ft', 'ft', 'gal'],
+  metric: [DEFAULT_UNIT, 'set', 'box', 'm²', 'm', 'L'],
+};
+
+/** Returns the singular form of a unit that has plural strings, and undefined for any other. */
+export function findCountableUnit(unit: string): string | undefined {
+  return SINGULAR_BY_UNIT.get(unit.toLowerCase());
+}

@@ -1,0 +1,30 @@
+export {
+  buildItemCreation,
+  buildItemStatusChange,
+  type NewItemFields,
+} from './application/buildItemChanges';
+export { ItemDetailsSection } from './components/detail/ItemDetailsSection';
+export { ItemHeading } from './components/detail/ItemHeading';
+export { ItemOrderSection } from './components/detail/ItemOrderSection';
+export { ItemProductSection } from './components/detail/ItemProductSection';
+export { ItemStatusStepper } from './components/detail/ItemStatusStepper';
+export { ItemTip } from './components/detail/ItemTip';
+export { FormSheet } from './components/editors/FormSheet';
+export { PaintColorRow } from './components/editors/PaintColorRow';
+export { PaintColorSheet } from './components/editors/PaintColorSheet';
+export { ProductIdentityRows } from './components/editors/ProductIdentityRows';
+export { WarrantyRow } from './components/editors/WarrantyRow';
+export { CATEGORY_ICONS, ITEM_STATUS_TONES } from './components/itemAppearance';
+export { ItemBadge, ItemStatusBadge } from './components/ItemBadge';
+export { ItemPickerSheet } from './components/ItemPickerSheet';
+export { ItemRow } from './components/ItemRow';
+export { ChecklistTab } from './components/list/ChecklistTab';
+export { PaintSwatch } from './components/PaintSwatch';
+export { ITEM_CATEGORIES, ITEM_STATUSES } from './domain/itemOptions';
+export { isInTransit } from './domain/itemSignal';
+export { NO_PAINT, type PaintFields } from './domain/paintColor';
+export { useItemActions } from './hooks/useItemActions';
+export { useCategoryChoices, useRoomChoices } from './hooks/useItemChoices';
+export { useItemMenuActions } from './hooks/useItemMenuActions';
+export { useQuantityFormatter } from './hooks/useQuantityFormatter';
+export { default as checklistStrings } from './locales/en.json';
