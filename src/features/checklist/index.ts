@@ -20,6 +20,16 @@ export { ItemPickerSheet } from './components/ItemPickerSheet';
 export { ItemRow } from './components/ItemRow';
 export { ChecklistTab } from './components/list/ChecklistTab';
 export { PaintSwatch } from './components/PaintSwatch';
+export {
+  MAX_CSV_BYTES,
+  MAX_CSV_ROWS,
+  parseChecklistCsv,
+  serializeChecklistCsv,
+  type ChecklistCsvError,
+  type ChecklistCsvResult,
+  type ChecklistCsvRow,
+  type ChecklistCsvValues,
+} from './domain/checklistCsv';
 export { ITEM_CATEGORIES, ITEM_STATUSES } from './domain/itemOptions';
 export { isInTransit } from './domain/itemSignal';
 export { NO_PAINT, type PaintFields } from './domain/paintColor';
