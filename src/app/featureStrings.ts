@@ -1,10 +1,12 @@
 import { authStrings } from '@/features/auth';
+import { checklistStrings } from '@/features/checklist';
 import { homesStrings } from '@/features/homes';
 import { templatesStrings } from '@/features/templates';
 
 /** The i18next namespace of each feature. */
 export const featureStrings = {
   auth: authStrings,
+  checklist: checklistStrings,
   homes: homesStrings,
   templates: templatesStrings,
 };
