@@ -1,1 +1,1 @@
-"""The forwarding mailbox."""
+"""The forwarding mailbox: receives order mail, parses it and updates checklist items."""

@@ -1,0 +1,49 @@
+"""Tells order mail from other mail that uses the same words."""
+
+import re
+
+from newel.mailbox.parsing.types import Document
+
+OPENING_LENGTH = 400
+
+OTHER_KIND_SUBJECT = re.compile(
+    r"\b(?:donat\w+|(?:your|a) (?:generous |monthly )?(?:gift|contribution|pledge)\b(?! card)"
+    r"|subscription|membership|newsletter|daily digest|password|verification|statement"
+    r"|your (?:\w+ )?(?:cart|basket|quote|quotation)|(?:quote|estimate) ?#|reservation|tickets?"
+    r"|your return|return (?:label|request|received|confirm\w+|authori\w+|#))",
+    re.IGNORECASE,
+)
+DONATION = re.compile(
+    r"\b(?:thank(?:s| you) for (?:your )?(?:\w+ )?(?:donat\w+|contribution|gift)"
+    r"|donation (?:receipt|amount)|tax-deductible)",
+    re.IGNORECASE,
+)
+OWN_ORDER = re.compile(
+    r"\b(?:your|the) (?:\S+ ){0,4}(?:order|package|parcel|shipment|delivery|items?|purchase)\b"
+    r"|^(?:ordered|shipped|delivered|dispatched):|^order (?:confirm|cancel)",
+    re.IGNORECASE,
+)
+PROMOTION = re.compile(
+    r"\d ?% off|\$\d+ off|\b(?:sale|deals?|savings?|coupon|promo code|new arrivals|shop now"
+    r"|next (?:order|purchase)|first order)\b",
+    re.IGNORECASE,
+)
+
+
+def is_other_kind_of_mail(document: Document) -> bool:
+    """True for a donation, subscription, quote or return, even one that has an order number."""
+    return bool(
+        OTHER_KIND_SUBJECT.search(document.subject)
+        or DONATION.search(document.text[:OPENING_LENGTH])
+    )
+
+
+def is_about_own_order(document: Document) -> bool:
+    """Whether a message that has no order or tracking number is still about the user's order."""
+    if PROMOTION.search(document.subject):
+        return False
+    if OWN_ORDER.search(document.subject):
+        return True
+    opening = document.text[:OPENING_LENGTH]
+    is_personal = re.search(r"\byour\b", opening, re.IGNORECASE) is not None
+    return is_personal and not re.search(r"unsubscribe|% off|shop now", document.text, re.I)

@@ -1,0 +1,96 @@
+"""Decides which order status a message reports."""
+
+import re
+from collections.abc import Iterator, Mapping
+from datetime import date
+
+from newel.mailbox.parsing.dates import find_dates
+from newel.mailbox.parsing.forwards import REPLY_PREFIX
+from newel.mailbox.parsing.plain_text import split_sentences
+from newel.mailbox.parsing.status_phrases import (
+    HINTS,
+    HYPOTHESIS,
+    INTERMEDIATE_LOCATION,
+    OTHER_SUBJECT,
+    STATEMENTS,
+)
+from newel.mailbox.parsing.types import Document, OrderStatus
+
+MAX_SENTENCE_COUNT = 150
+MAX_SENTENCE_LENGTH = 400
+
+CLAUSE_BREAK = re.compile(r"[;!]|,? (?:but|so|however|because)\b| - ", re.IGNORECASE)
+STATUS_LABEL_BREAK = re.compile(r"(?<=status):?\n", re.IGNORECASE)
+MONTH_OF_MAY = re.compile(r"\bMay(?= \d)|(?<=\d )May\b|\bno\.(?= ?\w*\d)", re.IGNORECASE)
+DELIVERY_NOUN = re.compile(r"\b(?:delivery|appointment|installation)\b(?!.*\border\b)", re.I)
+
+
+def find_stated_status(document: Document) -> OrderStatus | None:
+    """Returns the status that the subject states, or else the one that the body states."""
+    sent_on = document.sent_at.date()
+    # A reply keeps the subject of the message that it answers.
+    subjects = [] if REPLY_PREFIX.match(document.subject) else [document.subject]
+    subject_status = next(_find_statuses(subjects, STATEMENTS, sent_on), None)
+    if subject_status:
+        return subject_status
+
+    statuses = list(_find_statuses(_list_sentences(document), STATEMENTS, sent_on))
+    # Any notice may recall that the order was placed, and a delay notice that it was shipped.
+    later_statuses = [status for status in statuses if status is not OrderStatus.ORDERED]
+    if later_statuses[:1] == [OrderStatus.SHIPPED] and OrderStatus.DELAYED in later_statuses:
+        return OrderStatus.DELAYED
+    if not later_statuses and next(_find_statuses(subjects, HINTS, sent_on), None):
+        return None
+    return next(iter(later_statuses or statuses), None)
+
+
+def find_hinted_status(document: Document) -> OrderStatus | None:
+    """Returns the status that weaker wording suggests, such as a lone "Delivered" heading."""
+    sentences = [document.subject, *_list_sentences(document)]
+    statuses = set(_find_statuses(sentences, HINTS, document.sent_at.date()))
+    if {OrderStatus.DELIVERED, OrderStatus.SHIPPED} <= statuses:
+        statuses.remove(OrderStatus.DELIVERED)
+    return next((status for status in HINTS if status in statuses), None)
+
+
+def _list_sentences(document: Document) -> list[str]:
+    sentences = split_sentences(STATUS_LABEL_BREAK.sub(": ", document.text))
+    return sentences[:MAX_SENTENCE_COUNT]
+
+
+def _find_statuses(
+    sentences: list[str], patterns: Mapping[OrderStatus, re.Pattern[str]], sent_on: date
+) -> Iterator[OrderStatus]:
+    """Yields the status of each sentence that asserts one."""
+    for full_sentence in sentences:
+        sentence = full_sentence[:MAX_SENTENCE_LENGTH]
+        for status, pattern in patterns.items():
+            match = next((m for m in pattern.finditer(sentence) if _is_asserted(m)), None)
+            if match:
+                yield _refine_status(status, match, sent_on)
+                break
+
+
+def _is_asserted(match: re.Match[str]) -> bool:
+    sentence = match.string
+    clause_start = CLAUSE_BREAK.split(sentence[: match.start()])[-1]
+    # "Has your order been delivered?" asks; "It shipped! Want to track it?" is two sentences.
+    is_question = sentence.endswith("?") and not CLAUSE_BREAK.search(sentence, match.end())
+    return not (
+        is_question
+        or HYPOTHESIS.search(MONTH_OF_MAY.sub("", clause_start))
+        or OTHER_SUBJECT.search(clause_start + match[0] + sentence[match.end() :][:4])
+    )
+
+
+def _refine_status(status: OrderStatus, match: re.Match[str], sent_on: date) -> OrderStatus:
+    sentence = match.string
+    if status is OrderStatus.CANCELLED and DELIVERY_NOUN.search(sentence[: match.end()]):
+        # A cancelled delivery appointment leaves the order standing.
+        return OrderStatus.DELAYED
+    if status is OrderStatus.DELIVERED:
+        dates = find_dates(sentence[match.start() :], sent_on, is_day_first=False)
+        is_in_future = bool(dates) and dates[0].value > sent_on and not dates[0].is_duration
+        if is_in_future or INTERMEDIATE_LOCATION.search(sentence, match.start()):
+            return OrderStatus.SHIPPED
+    return status

@@ -1,0 +1,120 @@
+"""The phrases that state each order status, and the words that make a phrase hypothetical."""
+
+import re
+
+from newel.mailbox.parsing.types import OrderStatus
+
+
+def _compile_alternatives(*alternatives: str) -> re.Pattern[str]:
+    return re.compile("|".join(f"(?:{pattern})" for pattern in alternatives), re.IGNORECASE)
+
+
+GOODS = r"(?:orders?|items?|packages?|parcels?|shipments?|purchase|delivery|freight|products?)"
+ADVERB = r"(?:(?:just|now|already|successfully|safely|partially|unfortunately|\w+ly) )?"
+# "has been", "was just", "'ve now been"
+PERFECT_PASSIVE = rf"(?:(?:\bhas|\bhave|'s|'ve) {ADVERB}been|\bwas|\bwere) {ADVERB}"
+WE_HAVE = rf"\bwe(?:'ve| have)? {ADVERB}"
+# An order number between a noun and its verb: "Order #123 shipped".
+REFERENCE = r"(?: (?:no\.? |number )?\(?#? ?[\w-]*\d[\w-]*\)?)?:?(?: -)?"
+STATUS_LABEL = r"\bstatus(?: is now| changed to| updated to)?:? "
+ARRIVAL_DATE = r"(?:delivery|arrival|ship(?:ping)?|completion|pick-?up) (?:date|estimate|window|day)"
+
+# In order of precedence within one sentence.
+STATEMENTS: dict[OrderStatus, re.Pattern[str]] = {
+    OrderStatus.CANCELLED: _compile_alternatives(
+        rf"(?:{PERFECT_PASSIVE}|\b(?:is|are) {ADVERB})cancell?ed",
+        rf"{WE_HAVE}(?:had to cancel|cancell?ed|must cancel|need to cancel)",
+        r"\b(?:we(?:'re| are) cancell?ing|had to (?:be cancell?ed|cancel)|you(?:'ve)? cancell?ed)",
+        rf"\b{GOODS}(?:\(s\))?{REFERENCE} {ADVERB}cancell?ed",
+        rf"^cancell?ed(?::| -| {GOODS})|{STATUS_LABEL}cancell?ed",
+        r"\bcancell?ation (?:confirm\w+|notice|notification|of (?:your )?(?:order|item))",
+        r"\bcancell?ation (?:request )?(?:is|was|has been) (?:complete|processed|confirmed|approved)",
+        rf"\b(?:order|item){REFERENCE} cancell?ation(?! (?:polic|request|fee))",
+        r"\b(?:unable to|can't|cannot|could not|couldn't) fulfill? (?:your|this|the) (?:order|item)",
+    ),
+    OrderStatus.DELAYED: _compile_alternatives(
+        rf"(?:{PERFECT_PASSIVE}|(?:\bis|\bare|'s|\bwill be) {ADVERB}(?:being )?)"
+        r"(?:delayed|postponed|rescheduled|pushed (?:back|out)|held up|(?:on )?back-? ?order(?:ed)?)",
+        rf"\b{GOODS}{REFERENCE} (?:delay(?:ed)?|rescheduled|postponed|back-?ordered|exception)\b",
+        rf"^(?:delay(?:ed)?|back-?order(?:ed)?)(?::| -| on| in)|{STATUS_LABEL}(?:delay|exception|back)",
+        r"\b(?:delay|back-? ?order) (?:notice|notification|alert|update)\b",
+        r"\b(?:shipping|production|weather|transit|manufacturing) delay\b",
+        r"\b(?:a|an|the|this) (?:\w+ ){0,2}delay (?:in|with|on|to|of|affecting) (?:\w+ )?your\b",
+        r"\b(?:there(?:'s| is| has been|'s been)|experienc\w+|encountered|caused) an? (?:\w+ )?delay",
+        r"\b(?:sorry|apologi[sz]e) (?:for|about) (?:the|this) (?:\w+ )?delay",
+        r"\brunning (?:a (?:little|bit) |\w+ \w+ )?(?:late|behind)|\bbehind schedule",
+        r"\b(?:later|longer) than (?:we )?(?:originally |first )?(?:expected|planned|anticipated"
+        r"|estimated|promised|scheduled|quoted|hoped)|\barriv(?:e|ing) late\b",
+        rf"{WE_HAVE}(?:(?:had|need|have) to )?(?:reschedule|postpone|push(?:ed)? back)",
+        r"\b(?:has|have) (?:delayed|slipped|pushed)\b",
+        r"\b(?:unable to|could not|couldn't|tried to|attempted to) (?:be )?(?:deliver|complete (?:your|the) deliver)",
+        r"\bdelivery (?:was )?attempt(?:ed)?\b|\b(?:attempted|missed|failed) delivery|\bwe missed you",
+    ),
+    OrderStatus.DELIVERED: _compile_alternatives(
+        rf"{PERFECT_PASSIVE}(?:delivered|signed for|dropped off|left (?:at|in|on|with) (?:your|the|a))",
+        rf"{WE_HAVE}(?:delivered|dropped off)|\b(?:has|have) {ADVERB}delivered (?:your|the|a)\b",
+        rf"\b{GOODS}{REFERENCE} (?:is |are )?{ADVERB}delivered(?! (?:by|between|in|within|free|fast|right|straight))",
+        rf"^delivered(?::| -|!| on\b| at\b| today)|{STATUS_LABEL}delivered",
+        rf"\b(?:your|the) (?:\S+ ){{0,5}}(?:has|have) {ADVERB}arrived",
+        rf"\byour (?:\S+ ){{0,2}}{GOODS} (?:arrived|is here)\b",
+        r"\bdelivery (?:is |was |has been )?(?:now )?complete|\bproof of delivery (?:for|is attached)",
+        r"\bthank(?:s| you) for (?:picking up|collecting)|\byou(?:'ve| have)? (?:picked up|collected)",
+    ),
+    OrderStatus.SHIPPED: _compile_alternatives(
+        rf"(?:\bhas|\bhave|'s|'ve|\bwas|\bwere|\bjust|\bwe) {ADVERB}(?:been )?(?:shipped|d[ei]spatched)",
+        rf"\b{GOODS}{REFERENCE} (?:is )?{ADVERB}(?:shipped|d[ei]spatched)\b(?! (?:from|by|to|separ))",
+        rf"^(?:shipped|d[ei]spatched)(?::| -|!)|{STATUS_LABEL}(?:shipped|d[ei]spatched)",
+        r"\bon (?:its|it's|the|their) way\b|\bin transit\b|\ben route\b|\bout for delivery\b",
+        r"\b(?:ship(?:ping|ment)?|d[ei]spatch) (?:confirmation|notification|notice)\b(?! e-?mail)",
+        r"\b(?:has|have) left (?:our|the) |\b(?:is|are) head(?:ed|ing) (?:your way|to you)",
+        rf"{PERFECT_PASSIVE}(?:picked up|collected|tendered|handed (?:over|off|to)|loaded|sent out)",
+        r"\b(?:is|are|'s|now) (?:ready|available|waiting) (?:for|to) (?:be )?(?:pick|collect)",
+        r"^ready (?:for|to) (?:pick|collect)|\b(?:package|parcel) to (?:pick up|collect)",
+        r"\b(?:arriv(?:es|ing)|coming|delivered|delivery is|scheduled for delivery) (?:today|tomorrow)",
+    ),
+    OrderStatus.ORDERED: _compile_alternatives(
+        rf"\b(?:order|purchase){REFERENCE} (?:confirm(?:ation|ed)|acknowledge?ment|received|placed)",
+        rf"\b(?:order|purchase)\b.{{0,40}}(?:{PERFECT_PASSIVE}|\bis {ADVERB})"
+        r"(?:received|placed|confirmed|accepted|submitted|in production|being (?:processed|prepared))",
+        rf"{WE_HAVE}(?:received|got|have) your (?:\S+ ){{0,3}}order|^ordered:",
+        r"\b(?:confirmation of|confirming|processing|preparing|working on) your (?:\S+ ){0,3}order",
+    ),
+}
+
+# Weaker evidence, used only when no statement is found.
+HINTS: dict[OrderStatus, re.Pattern[str]] = {
+    OrderStatus.CANCELLED: _compile_alternatives(r"^cancell?ed\W*$"),
+    OrderStatus.DELAYED: _compile_alternatives(
+        rf"\b(?:new|revised|updated|changed?(?: to| in)?(?: your)?) (?:\w+ ){{0,2}}{ARRIVAL_DATE}",
+        rf"\b{ARRIVAL_DATE}.{{0,60}} (?:changed|moved|been (?:updated|revised))|\b(?:new|revised) eta\b",
+        r"^(?:delayed|back-?ordered)\W*$|\bnow (?:arriving|expected|estimated)\b|\bout of stock\b",
+    ),
+    OrderStatus.DELIVERED: _compile_alternatives(r"^delivered\W*$|^signed (?:for )?by\b"),
+    OrderStatus.SHIPPED: _compile_alternatives(r"^(?:shipped|d[ei]spatched)\W*$"),
+    OrderStatus.ORDERED: _compile_alternatives(
+        r"\bthank(?:s| you)(?: \w+ \w+)?,? for (?:your (?:\S+ ){0,3}(?:order|purchase)|ordering|shopping)",
+        r"\b(?:your|sales) (?:\S+ ){0,3}receipt\b|\border (?:summary|details|total)\b",
+        r"\bdelivery (?:\w+ )?(?:is |has been )?(?:scheduled|confirmed|booked)",
+    ),
+}
+
+# Before a phrase, in its sentence: the event has not happened.
+HYPOTHESIS = _compile_alternatives(
+    r"\b(?:if|when|once|whenever|until|unless|after (?:your|it|the (?:item|order))|before|whether"
+    r"|as soon as|in (?:the event|case)|should|may|might|could|can|avoid|prevent|no|never"
+    r"|sometimes|occasionally|not(?! (?:arrive|be able|make)))\b",
+    r"\b(?:will|'ll) (?:\w+ ){0,2}(?:e-?mail|send|receive|get|notify|let|text|contact|call)\b",
+    r"\b(?:has|have|was|were|is|are)n't\b",
+)
+# A phrase in a sentence that has one of these is about something other than the user's goods.
+OTHER_SUBJECT = _compile_alternatives(
+    r"\b(?:your|a|the|this) (?:return|refund|gift card|e-?mail|message|mail|invoice|statement"
+    r"|subscription|membership|catalog|coupon|code|reward)s? (?:\S+ )?(?:has|was|is|have|were)\b",
+    r"\b(?:the rest|remaining|other items?)\b",
+)
+# After "delivered" or "arrived": the goods are somewhere on the way.
+INTERMEDIATE_LOCATION = _compile_alternatives(
+    r"\b(?:at|to|in|into|with) (?:\S+ ){0,4}(?:facility|terminal|warehouse|hub|depot|store|showroom"
+    r"|cent(?:er|re)|branch|carrier|agent|partner|post office|port|customs|country|access point"
+    r"|parcelshop|pickup (?:point|location))\b"
+)
