@@ -13,9 +13,12 @@ CARRIER_LABEL = re.compile(
     r"[\s:]{1,3}(?P<value>.{2,50})|(?P<prefix>.{2,30})\b(?:tracking|pro) ?(?:number|no|#|id|:)",
     re.IGNORECASE,
 )
+PROPER_NAME = r"[A-Z][A-Za-z.&'+-]{0,30}(?: [A-Z&][A-Za-z.&'+-]{0,30}){0,4}"
 UNLISTED_CARRIER = re.compile(
     r"^(?i:(?:freight |shipping )?carrier(?: name)?|courier|shipped via):?\s"
-    r"(?P<name>[A-Z][A-Za-z.&'+-]*(?: [A-Z&][A-Za-z.&'+-]*){0,4})$",
+    rf"(?P<labelled>{PROPER_NAME})$"
+    rf"|^(?!Your|The|Package|Parcel|Shipment|Order|Carrier|Other|Freight|Delivery|Shipping|New|View)"
+    rf"(?P<prefixed>{PROPER_NAME}) tracking number:",
     re.MULTILINE,
 )
 MAX_LABEL_COUNT = 20
@@ -30,7 +33,7 @@ def find_carrier(document: Document, tracking_number: str | None) -> str | None:
     if distinctive_format := find_distinctive_format(tracking_number):
         return distinctive_format.carrier_name
     if unlisted := UNLISTED_CARRIER.search(document.text):
-        return unlisted["name"]
+        return unlisted["labelled"] or unlisted["prefixed"]
     tracking_links = " ".join(link for link in document.links if tracking_number in link)
     if carrier := find_link_carrier(tracking_links) or find_named_carrier(document.full_text):
         return carrier.name

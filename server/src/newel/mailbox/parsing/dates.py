@@ -52,6 +52,8 @@ class DateMention:
     value: date
     # "In 3-5 business days", which is less exact than a named day.
     is_duration: bool
+    # "Today" or "Monday", which depends on the day that the message was sent.
+    is_relative: bool
 
 
 def find_dates(text: str, sent_on: date, *, is_day_first: bool) -> list[DateMention]:
@@ -67,7 +69,8 @@ def find_dates(text: str, sent_on: date, *, is_day_first: bool) -> list[DateMent
             start = first_day.start
             if match["weekday"] and value < first_day.value:
                 value += timedelta(weeks=1)
-        mentions.append(DateMention(start, match.end(), value, is_duration=bool(match["unit"])))
+        is_relative = bool(match["relative"] or match["weekday"])
+        mentions.append(DateMention(start, match.end(), value, bool(match["unit"]), is_relative))
     return mentions
 
 

@@ -22,7 +22,8 @@ TOPIC = re.compile(
         ship(?:s|ped)?\b(?!\s(?:to|via)\b)|shipping\s(?:date|on|by|in|within)|shipment\sdate
       | d[ei]spatch\w*|leaves?\b|depart\w*|order(?:ed|\sdate)|placed|purchased|date\sordered
       | (?:arrive|arrives|arriving|arrived)\s(?:at|in|into)\sour|in\sstock|restock\w*|production
-      | picked\sup|attempt(?:ed)?\b|tried|missed|return\w*|refund\w*|expire\w*|valid|offer|sale
+      | picked\sup|(?:attempt(?:ed)?|tried|missed)\b(?:\s(?:to\s)?deliver\w*)?
+      |return\w*|refund\w*|expire\w*|valid|offer|sale
       | ends|pay\w*|charged?|balance|invoice|warranty|call\w*|contact\w*|open|hours|respond|reply
       | cancel\w*|h[eo]ld|report|inspect\w*|claims?|notify|(?:pick\s(?:it\s|them\s)?up|collect)
         [^.]{0,25}\b(?:by|before|within|until)|measure\w*|template|as\sof|sent\b|allow
@@ -32,6 +33,7 @@ TOPIC = re.compile(
       | (?:be\s)?with\syou|reach\syou|(?:be\s|get\s)there|at\syour\s(?:door|home)|coming|in-home
       | ready\s(?:for\s(?:pick|collect)\w*|by|on)|pick-?up\s(?:date|ready)|appointment|see\syou
       | (?:estimated|expected|scheduled|revised|updated|new|promised?)\sdate|lead\stime|bring
+      | look\sfor\s(?:it|them)
       | drop\s(?:it\s|them\s)?off|(?:try|attempt)\sagain|next\sattempt
       )
     )""",
@@ -54,7 +56,7 @@ REVISION = re.compile(
 # In an advertisement or a policy, a date is about orders in general.
 GENERALIZATION = re.compile(
     r"\b(?:order (?:by|within|now|before|today)|free (?:\w+ )?delivery|most (?:orders|items)"
-    r"|orders (?:placed|over|typically|usually)|if (?:you|your|it)|as soon as today)\b",
+    r"|orders (?:placed|over|typically|usually)|if (?:you|your|it)|as soon as today|orders are|monday(?: through | ?- ?| to )(?:fri|sat)\w+)\b",
     re.IGNORECASE,
 )
 DURATION_LEAD = re.compile(r"(?:\b(?:in|within|is|takes?|about|approximately|of)|[:(]|^) ?$", re.I)
@@ -80,17 +82,20 @@ def find_delivery_estimate(document: Document, status: OrderStatus) -> date | No
     sent_on = document.sent_at.date()
     sentences = [document.subject, *split_sentences(document.text)]
     candidates = [
-        (confidence, value)
-        for confidence, value in _find_candidates(sentences, sent_on, _is_day_first(document))
+        (confidence, mention)
+        for confidence, mention in _find_candidates(sentences, sent_on, _is_day_first(document))
         # A delay notice mentions past dates only as the ones that were missed.
         if confidence > Confidence.PAST_DATE or status is not OrderStatus.DELAYED
     ]
+    if not document.is_dated:
+        candidates = [entry for entry in candidates if not entry[1].is_relative] or candidates
+    best = max(candidates, key=lambda candidate: candidate[0])[1].value if candidates else None
+
     if status is OrderStatus.SHIPPED and any(map(_is_out_for_delivery, sentences)):
-        upcoming = [value for confidence, value in candidates if confidence >= Confidence.STATED]
-        is_for_tomorrow = bool(upcoming) and (upcoming[0] - sent_on).days == 1
-        return upcoming[0] if is_for_tomorrow else sent_on
-    best = max(candidates, key=lambda candidate: candidate[0], default=None)
-    return best[1] if best else None
+        # The message may still show the estimate from before the parcel was loaded.
+        is_current = best is not None and (not document.is_dated or (best - sent_on).days == 1)
+        return best if is_current else sent_on
+    return best
 
 
 def _is_day_first(document: Document) -> bool:
@@ -106,7 +111,7 @@ def _is_out_for_delivery(sentence: str) -> bool:
 
 def _find_candidates(
     sentences: list[str], sent_on: date, is_day_first: bool
-) -> Iterator[tuple[Confidence, date]]:
+) -> Iterator[tuple[Confidence, DateMention]]:
     label = ""
     for sentence in sentences:
         mentions = find_dates(sentence, sent_on, is_day_first=is_day_first)
@@ -120,8 +125,9 @@ def _find_candidates(
             )
             revision_context = context if context_start or TOPIC.search(context) else wider_context
             confidence = _rate_mention(mention, revision_context, sent_on)
-            if is_arrival and confidence and not GENERALIZATION.search(wider_context):
-                yield confidence, mention.value
+            is_general = GENERALIZATION.search(wider_context + sentence[mention.start : mention.end])
+            if is_arrival and confidence and not is_general:
+                yield confidence, mention
             context_start = mention.end
         label = _get_next_label(label, sentence, has_date=bool(mentions))
 

@@ -74,6 +74,7 @@ def _build_original(forward: Document, headers: dict[str, str], text: str) -> Do
         sender_name=re.split(r"[<\[]", headers["from"])[0].strip("\"' \n"),
         sender_address=address[0].lower() if address else "",
         sent_at=sent_at or forward.sent_at,
+        is_dated=sent_at is not None,
         text=text,
     )
 

@@ -9,7 +9,7 @@ COLUMN_LABEL = re.compile(
     re.IGNORECASE,
 )
 PROGRESS_STEP = (
-    r"(?:order(?:ed| placed| received| confirmed)|placed|received|confirmed|process(?:ing|ed)"
+    r"(?:order )?(?:ordered|placed|received|confirmed|process(?:ing|ed)"
     r"|preparing(?: to ship)?|packed|in production|label created|picked up|shipped|dispatched"
     r"|in transit|on (?:its|the) way|out for delivery|ready for pickup|scheduled|delivered)"
 )
@@ -18,6 +18,10 @@ STEP_DATE = r"(?:\W{1,3}(?:[a-z]{3},? )?(?:[a-z]{3,9}\.? \d{1,2}|\d{1,2}/\d{1,2}
 PROGRESS_BAR = re.compile(
     rf"^[^a-z\n]{{0,4}}(?:{PROGRESS_STEP}\b{STEP_DATE}[^a-z\n]{{0,8}}\n?[^a-z\n]{{0,4}}){{3,12}}$",
     re.IGNORECASE | re.MULTILINE,
+)
+# A numbered step describes the process, not this order.
+NUMBERED_STEP = re.compile(
+    r"^(?:step )?\d[.):] .*\b(?:shipped|delivered|on its way)\b.*$", re.IGNORECASE | re.MULTILINE
 )
 # What follows one of these headings is about other products or orders in general.
 TRAILER_HEADING = re.compile(
@@ -32,7 +36,8 @@ MIN_CONTENT_LENGTH = 80
 
 def simplify_layout(text: str) -> str:
     trailer = TRAILER_HEADING.search(text, MIN_CONTENT_LENGTH)
-    content = PROGRESS_BAR.sub("", text[: trailer.start()] if trailer else text)
+    content = text[: trailer.start()] if trailer else text
+    content = PROGRESS_BAR.sub("", NUMBERED_STEP.sub("", content))
     return "\n".join(_pair_columns([line.split("\t") for line in content.splitlines() if line]))
 
 

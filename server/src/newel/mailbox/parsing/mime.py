@@ -22,7 +22,7 @@ MAX_HEADER_LENGTH = 2_000
 MAX_BODY_LENGTH = 1_000_000
 
 LINE_END = re.compile(rb"\r\n?|\n")
-HTML_TAG = re.compile(r"<(?:!doctype html|html|body|table|div)\b", re.IGNORECASE)
+HTML_TAG = re.compile(r"<(?:!doctype html|html|body|table|td|div)\b", re.IGNORECASE)
 SOFT_LINE_BREAK = re.compile(rb"=\r?\n")
 
 
@@ -34,7 +34,7 @@ class BoundedPolicy(Compat32):
         return name, value[:MAX_HEADER_LENGTH]
 
     def header_fetch_parse(self, name: str, value: str) -> str:
-        return value.encode("utf-8", "surrogateescape").decode("utf-8", "replace")
+        return _encode_raw(value).decode("utf-8", "replace")
 
 
 class BoundedMessage(Message):
@@ -82,16 +82,21 @@ def read_documents(message: Message, default_sent_at: datetime) -> list[Document
             body = _decode_body(part)
             is_html = part.get_content_subtype() == "html" or HTML_TAG.search(body)
             (html_bodies if is_html else plain_bodies).append(body)
+    if not html_bodies and not plain_bodies and HTML_TAG.search(message.preamble or ""):
+        # Some senders omit the first boundary, which leaves the body in the preamble.
+        html_bodies.append(_decode_bytes(_encode_raw(message.preamble or ""), None))
 
     html = convert_html("\n".join(html_bodies)[:MAX_BODY_LENGTH])
     plain_text = "\n".join(plain_bodies)[:MAX_BODY_LENGTH]
     sender_name, sender_address = read_sender(message)
+    sent_at = read_sent_at(message)
     documents = [
         Document(
             subject=read_header(message, "Subject"),
             sender_name=sender_name,
             sender_address=sender_address,
-            sent_at=read_sent_at(message) or default_sent_at,
+            sent_at=sent_at or default_sent_at,
+            is_dated=sent_at is not None,
             text=normalize_text(text),
             links=(*links, *find_links(text)),
             markup=html.markup,
@@ -145,6 +150,11 @@ def _is_body(part: Message) -> bool:
     # A multipart whose boundary never appears has its body as one undivided payload.
     is_broken_multipart = part.get_content_maintype() == "multipart"
     return is_broken_multipart or part.get_content_type() in ("text/plain", "text/html")
+
+
+def _encode_raw(text: str) -> bytes:
+    """Recovers the bytes of text that the standard library has not decoded."""
+    return text.encode("utf-8", "surrogateescape")
 
 
 def _get_payload_bytes(part: Message) -> bytes:

@@ -5,10 +5,10 @@ import re
 from newel.mailbox.parsing.types import Document
 
 NUMBER = r"(?P<number>(?=[A-Z0-9./-]{0,20}\d)[A-Z0-9][A-Z0-9]*(?:[-/][A-Z0-9]+){0,5})"
-NUMBER_WORD = r"(?:number|num\b\.?|no\b\.?|nr\b\.?|id\b|ref(?:erence)?\b\.?|code\b|#)"
+NUMBER_WORD = r"(?:number|num\b\.?|no\b\.?|nr\b\.?|id\b|ref(?:erence)?\b\.?|#)"
 # After "number", "#" or a colon the value may be on the next line; a bare "order" is also a verb.
 SEPARATOR = (
-    rf"(?:(?:\(s\))? ?{NUMBER_WORD}(?:\(s\)|s)?(?: is)?[ :#.-]{{0,4}}\n?[#( ]{{0,2}}"
+    rf"(?:(?:\(s\))? ?\(?{NUMBER_WORD}(?:\(s\)|s)?(?: is)?[ :#.-]{{0,4}}\n?[#( ]{{0,2}}"
     r"| ?[:-] ?\n?#? ?|\n# ?| \(?#? ?|(?<=^order)\n)"
 )
 # In order of preference.

@@ -9,7 +9,7 @@ OPENING_LENGTH = 400
 OTHER_KIND_SUBJECT = re.compile(
     r"\b(?:donat\w+|(?:your|a) (?:generous |monthly )?(?:gift|contribution|pledge)\b(?! card)"
     r"|subscription|membership|newsletter|daily digest|password|verification|statement"
-    r"|your (?:\w+ )?(?:cart|basket|quote|quotation)|(?:quote|estimate) ?#|reservation|tickets?"
+    r"|your (?:\w+ )?(?:cart|basket|quote|quotation)|(?:quote|estimate) ?#|reservation|forwarding confirmation"
     r"|your return|return (?:label|request|received|confirm\w+|authori\w+|#))",
     re.IGNORECASE,
 )
@@ -20,8 +20,10 @@ DONATION = re.compile(
 )
 OWN_ORDER = re.compile(
     r"\b(?:your|the) (?:\S+ ){0,4}(?:order|package|parcel|shipment|delivery|items?|purchase)\b"
+    r"|\byour (?:\S+ ){1,4}(?:has|have|is|are|was|were|will) (?:\w+ ){0,2}"
+    r"(?:shipped|delivered|delayed|cancell?ed|back-?ordered|running late|on (?:its|the|their) way)"
     r"|^(?:ordered|shipped|delivered|dispatched):|^order (?:confirm|cancel)",
-    re.IGNORECASE,
+    re.IGNORECASE | re.MULTILINE,
 )
 PROMOTION = re.compile(
     r"\d ?% off|\$\d+ off|\b(?:sale|deals?|savings?|coupon|promo code|new arrivals|shop now"
@@ -45,5 +47,4 @@ def is_about_own_order(document: Document) -> bool:
     if OWN_ORDER.search(document.subject):
         return True
     opening = document.text[:OPENING_LENGTH]
-    is_personal = re.search(r"\byour\b", opening, re.IGNORECASE) is not None
-    return is_personal and not re.search(r"unsubscribe|% off|shop now", document.text, re.I)
+    return bool(OWN_ORDER.search(opening)) and not PROMOTION.search(opening)

@@ -8,9 +8,11 @@ from newel.mailbox.parsing.dates import find_dates
 from newel.mailbox.parsing.forwards import REPLY_PREFIX
 from newel.mailbox.parsing.plain_text import split_sentences
 from newel.mailbox.parsing.status_phrases import (
+    CONDITION,
+    EARLIER_DATE,
     HINTS,
-    HYPOTHESIS,
     INTERMEDIATE_LOCATION,
+    NEGATION_OR_MODAL,
     OTHER_SUBJECT,
     STATEMENTS,
 )
@@ -21,8 +23,9 @@ MAX_SENTENCE_LENGTH = 400
 
 CLAUSE_BREAK = re.compile(r"[;!]|,? (?:but|so|however|because)\b| - ", re.IGNORECASE)
 STATUS_LABEL_BREAK = re.compile(r"(?<=status):?\n", re.IGNORECASE)
-MONTH_OF_MAY = re.compile(r"\bMay(?= \d)|(?<=\d )May\b|\bno\.(?= ?\w*\d)", re.IGNORECASE)
-DELIVERY_NOUN = re.compile(r"\b(?:delivery|appointment|installation)\b(?!.*\border\b)", re.I)
+# The month of May, and "no." for "number".
+NOT_A_MODAL = re.compile(r"\bMay(?= \d)|(?<=\d )May\b|\bno\.(?= ?\w*\d)", re.IGNORECASE)
+APPOINTMENT = re.compile(r"\b(?:appointment|delivery (?:date|window|slot))\b", re.IGNORECASE)
 
 
 def find_stated_status(document: Document) -> OrderStatus | None:
@@ -39,8 +42,8 @@ def find_stated_status(document: Document) -> OrderStatus | None:
     later_statuses = [status for status in statuses if status is not OrderStatus.ORDERED]
     if later_statuses[:1] == [OrderStatus.SHIPPED] and OrderStatus.DELAYED in later_statuses:
         return OrderStatus.DELAYED
-    if not later_statuses and next(_find_statuses(subjects, HINTS, sent_on), None):
-        return None
+    if not later_statuses and find_hinted_status(document) is OrderStatus.DELAYED:
+        return OrderStatus.DELAYED
     return next(iter(later_statuses or statuses), None)
 
 
@@ -50,6 +53,8 @@ def find_hinted_status(document: Document) -> OrderStatus | None:
     statuses = set(_find_statuses(sentences, HINTS, document.sent_at.date()))
     if {OrderStatus.DELIVERED, OrderStatus.SHIPPED} <= statuses:
         statuses.remove(OrderStatus.DELIVERED)
+    if EARLIER_DATE.search(document.full_text):
+        statuses.discard(OrderStatus.DELAYED)
     return next((status for status in HINTS if status in statuses), None)
 
 
@@ -78,14 +83,15 @@ def _is_asserted(match: re.Match[str]) -> bool:
     is_question = sentence.endswith("?") and not CLAUSE_BREAK.search(sentence, match.end())
     return not (
         is_question
-        or HYPOTHESIS.search(MONTH_OF_MAY.sub("", clause_start))
+        or CONDITION.search(clause_start)
+        or NEGATION_OR_MODAL.search(NOT_A_MODAL.sub("", clause_start).rpartition(",")[2])
         or OTHER_SUBJECT.search(clause_start + match[0] + sentence[match.end() :][:4])
     )
 
 
 def _refine_status(status: OrderStatus, match: re.Match[str], sent_on: date) -> OrderStatus:
     sentence = match.string
-    if status is OrderStatus.CANCELLED and DELIVERY_NOUN.search(sentence[: match.end()]):
+    if status is OrderStatus.CANCELLED and APPOINTMENT.search(sentence[: match.end()]):
         # A cancelled delivery appointment leaves the order standing.
         return OrderStatus.DELAYED
     if status is OrderStatus.DELIVERED:

@@ -46,14 +46,16 @@ STATEMENTS: dict[OrderStatus, re.Pattern[str]] = {
         r"\b(?:later|longer) than (?:we )?(?:originally |first )?(?:expected|planned|anticipated"
         r"|estimated|promised|scheduled|quoted|hoped)|\barriv(?:e|ing) late\b",
         rf"{WE_HAVE}(?:(?:had|need|have) to )?(?:reschedule|postpone|push(?:ed)? back)",
-        r"\b(?:has|have) (?:delayed|slipped|pushed)\b",
+        r"\b(?:has|have) (?:delayed|slipped|pushed)\b|\bexperiencing delays (?:with|on) your\b",
+        r"\b(?:won't|will not|no longer) (?:be )?(?:arriv|ship|ready|delivered)\w* (?:on|by|as|until|in time)",
         r"\b(?:unable to|could not|couldn't|tried to|attempted to) (?:be )?(?:deliver|complete (?:your|the) deliver)",
         r"\bdelivery (?:was )?attempt(?:ed)?\b|\b(?:attempted|missed|failed) delivery|\bwe missed you",
     ),
     OrderStatus.DELIVERED: _compile_alternatives(
         rf"{PERFECT_PASSIVE}(?:delivered|signed for|dropped off|left (?:at|in|on|with) (?:your|the|a))",
         rf"{WE_HAVE}(?:delivered|dropped off)|\b(?:has|have) {ADVERB}delivered (?:your|the|a)\b",
-        rf"\b{GOODS}{REFERENCE} (?:is |are )?{ADVERB}delivered(?! (?:by|between|in|within|free|fast|right|straight))",
+        r"\b(?:driver|courier|team|crew) (?:delivered|dropped off|left) your\b",
+        rf"\b{GOODS}{REFERENCE} (?:is )?{ADVERB}delivered(?! (?:by|between|in|within|free|fast|right|straight))",
         rf"^delivered(?::| -|!| on\b| at\b| today)|{STATUS_LABEL}delivered",
         rf"\b(?:your|the) (?:\S+ ){{0,5}}(?:has|have) {ADVERB}arrived",
         rf"\byour (?:\S+ ){{0,2}}{GOODS} (?:arrived|is here)\b",
@@ -62,9 +64,10 @@ STATEMENTS: dict[OrderStatus, re.Pattern[str]] = {
     ),
     OrderStatus.SHIPPED: _compile_alternatives(
         rf"(?:\bhas|\bhave|'s|'ve|\bwas|\bwere|\bjust|\bwe) {ADVERB}(?:been )?(?:shipped|d[ei]spatched)",
+        r"\byour (?:\S+ ){1,3}(?<!be )(?<!is )(?<!are )(?<!ing )shipped\b",
         rf"\b{GOODS}{REFERENCE} (?:is )?{ADVERB}(?:shipped|d[ei]spatched)\b(?! (?:from|by|to|separ))",
         rf"^(?:shipped|d[ei]spatched)(?::| -|!)|{STATUS_LABEL}(?:shipped|d[ei]spatched)",
-        r"\bon (?:its|it's|the|their) way\b|\bin transit\b|\ben route\b|\bout for delivery\b",
+        r"\bon (?:its|it's|the|their|our) way\b|\bin transit\b|\ben route\b|\bout for delivery\b",
         r"\b(?:ship(?:ping|ment)?|d[ei]spatch) (?:confirmation|notification|notice)\b(?! e-?mail)",
         r"\b(?:has|have) left (?:our|the) |\b(?:is|are) head(?:ed|ing) (?:your way|to you)",
         rf"{PERFECT_PASSIVE}(?:picked up|collected|tendered|handed (?:over|off|to)|loaded|sent out)",
@@ -87,7 +90,7 @@ HINTS: dict[OrderStatus, re.Pattern[str]] = {
     OrderStatus.DELAYED: _compile_alternatives(
         rf"\b(?:new|revised|updated|changed?(?: to| in)?(?: your)?) (?:\w+ ){{0,2}}{ARRIVAL_DATE}",
         rf"\b{ARRIVAL_DATE}.{{0,60}} (?:changed|moved|been (?:updated|revised))|\b(?:new|revised) eta\b",
-        r"^(?:delayed|back-?ordered)\W*$|\bnow (?:arriving|expected|estimated)\b|\bout of stock\b",
+        r"^delayed\W*$|\bnow (?:arriving|expected|estimated)\b|\bis (?:\w+ )?out of stock\b",
     ),
     OrderStatus.DELIVERED: _compile_alternatives(r"^delivered\W*$|^signed (?:for )?by\b"),
     OrderStatus.SHIPPED: _compile_alternatives(r"^(?:shipped|d[ei]spatched)\W*$"),
@@ -98,14 +101,18 @@ HINTS: dict[OrderStatus, re.Pattern[str]] = {
     ),
 }
 
-# Before a phrase, in its sentence: the event has not happened.
-HYPOTHESIS = _compile_alternatives(
+# Anywhere before a phrase in its clause: the event has not happened.
+CONDITION = _compile_alternatives(
     r"\b(?:if|when|once|whenever|until|unless|after (?:your|it|the (?:item|order))|before|whether"
-    r"|as soon as|in (?:the event|case)|should|may|might|could|can|avoid|prevent|no|never"
-    r"|sometimes|occasionally|not(?! (?:arrive|be able|make)))\b",
-    r"\b(?:will|'ll) (?:\w+ ){0,2}(?:e-?mail|send|receive|get|notify|let|text|contact|call)\b",
-    r"\b(?:has|have|was|were|is|are)n't\b",
+    r"|as soon as|in (?:the event|case)|should)\b",
 )
+# The same, but only since the last comma: "We could not verify it, and it was cancelled."
+NEGATION_OR_MODAL = _compile_alternatives(
+    r"\b(?:may|might|could|can|avoid|prevent|no|never|not|sometimes|occasionally|any)\b",
+    r"\b(?:will|'ll) (?:\w+ ){0,2}(?:e-?mail|send|receive|get|notify|let|text|contact|call)\b",
+    r"\b(?:has|have|was|were|is|are)n't\b|\b(?:orders|items|products) (?:that|which) $",
+)
+EARLIER_DATE = _compile_alternatives(r"\b(?:sooner|earlier than|early|ahead of schedule)\b")
 # A phrase in a sentence that has one of these is about something other than the user's goods.
 OTHER_SUBJECT = _compile_alternatives(
     r"\b(?:your|a|the|this) (?:return|refund|gift card|e-?mail|message|mail|invoice|statement"

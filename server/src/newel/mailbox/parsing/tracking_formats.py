@@ -88,8 +88,10 @@ def find_distinctive_format(number: str) -> TrackingFormat | None:
     return next((entry for entry in formats if entry.has_shape(number)), None)
 
 
+def list_carrier_formats(carrier_name: str) -> list[TrackingFormat]:
+    formats = (*TRACKING_FORMATS, *AMBIGUOUS_FORMATS)
+    return [entry for entry in formats if entry.carrier_name == carrier_name]
+
+
 def is_carrier_number(number: str, carrier_name: str) -> bool:
-    return any(
-        entry.carrier_name == carrier_name and entry.is_valid(number)
-        for entry in (*TRACKING_FORMATS, *AMBIGUOUS_FORMATS)
-    )
+    return any(entry.is_valid(number) for entry in list_carrier_formats(carrier_name))

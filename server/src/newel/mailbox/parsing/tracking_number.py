@@ -11,11 +11,12 @@ from newel.mailbox.parsing.tracking_formats import (
     find_distinctive_format,
     find_valid_format,
     is_carrier_number,
+    list_carrier_formats,
 )
 from newel.mailbox.parsing.types import Document
 
 MIN_LENGTH = 7
-MAX_LENGTH = 34
+MAX_LENGTH = 40
 MIN_DIGIT_COUNT = 4
 MAX_LINK_LENGTH = 2_000
 # How far from a bare number the carrier's name may be.
@@ -53,7 +54,7 @@ PHONE_OR_DATE = re.compile(r"(?:1-)?8\d\d-\d{3}-\d{4}|20\d\d-\d\d-\d\d|\d\d-\d\d
 
 
 def find_tracking_number(document: Document, order_number: str | None) -> str | None:
-    """Returns the first tracking number, without spaces or hyphens."""
+    """Returns the first tracking number, without spaces."""
     candidates = chain(
         _find_labelled_numbers(LABELLED_NUMBERS[0], document.full_text),
         _find_bare_numbers(document),
@@ -61,7 +62,8 @@ def find_tracking_number(document: Document, order_number: str | None) -> str | 
         _find_labelled_numbers(LABELLED_NUMBERS[1], document.full_text),
     )
     excluded = _remove_separators(order_number or "")
-    return next((n for n in candidates if n != excluded and _is_plausible(n)), None)
+    numbers = (number for number in candidates if _remove_separators(number) != excluded)
+    return next(filter(_is_plausible, numbers), None)
 
 
 def _find_labelled_numbers(pattern: re.Pattern[str], text: str) -> Iterator[str]:
@@ -70,17 +72,16 @@ def _find_labelled_numbers(pattern: re.Pattern[str], text: str) -> Iterator[str]
         groups = match["number"].split(" ")
         if PHONE_OR_DATE.fullmatch(groups[0]):
             continue
-        prefixes = [
-            _remove_separators("".join(groups[:count])) for count in range(len(groups), 0, -1)
-        ]
-        # A first group that is long enough is the whole number; what follows is another value.
-        fallback = prefixes[-1] if len(prefixes[-1]) > MIN_LENGTH else prefixes[0]
-        yield next((prefix for prefix in prefixes[:1] if find_valid_format(prefix)), fallback)
+        joined = "".join(groups)
+        # After a first group that is long enough to be the number, the rest is another value.
+        is_one_number = len(groups[0]) <= MIN_LENGTH or find_valid_format(joined)
+        yield joined if is_one_number else groups[0]
 
 
 def _find_bare_numbers(document: Document) -> Iterator[str]:
     text = document.full_text
     sender = find_sender_carrier(document)
+    sender_formats = list_carrier_formats(sender.name) if sender else []
     for match in list(BARE_NUMBER.finditer(text))[:MAX_BARE_NUMBER_COUNT]:
         number = _remove_separators(match[0])
         text_before = text[max(0, match.start() - CARRIER_DISTANCE) : match.start()]
@@ -88,8 +89,9 @@ def _find_bare_numbers(document: Document) -> Iterator[str]:
             yield number
         elif not OTHER_LABEL.search(text_before):
             nearby_text = text_before + text[match.start() : match.end() + CARRIER_DISTANCE]
-            carrier = sender or find_named_carrier(nearby_text)
-            if carrier and is_carrier_number(number, carrier.name):
+            carrier = find_named_carrier(nearby_text)
+            is_named = carrier is not None and is_carrier_number(number, carrier.name)
+            if is_named or any(entry.has_shape(number) for entry in sender_formats):
                 yield number
 
 

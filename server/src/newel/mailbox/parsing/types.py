@@ -37,6 +37,8 @@ class Document:
     sender_name: str
     sender_address: str
     sent_at: datetime
+    # False if the message has no date of its own, and `sent_at` is when it was received.
+    is_dated: bool
     text: str
     links: tuple[str, ...] = ()
     # schema.org objects from JSON-LD and microdata.
