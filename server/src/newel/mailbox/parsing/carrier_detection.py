@@ -17,7 +17,8 @@ PROPER_NAME = r"[A-Z][A-Za-z.&'+-]{0,30}(?: [A-Z&][A-Za-z.&'+-]{0,30}){0,4}"
 UNLISTED_CARRIER = re.compile(
     r"^(?i:(?:freight |shipping )?carrier(?: name)?|courier|shipped via):?\s"
     rf"(?P<labelled>{PROPER_NAME})$"
-    rf"|^(?!Your|The|Package|Parcel|Shipment|Order|Carrier|Other|Freight|Delivery|Shipping|New|View)"
+    r"|^(?!Your|The|Package|Parcel|Shipment|Order|Carrier|Other|Freight|Delivery|Shipping|New"
+    r"|View)"
     rf"(?P<prefixed>{PROPER_NAME}) tracking number:",
     re.MULTILINE,
 )

@@ -24,7 +24,10 @@ CARRIERS = (
     _define_carrier("FedEx", r"fed ?ex|federal express", "fedex.com"),
     _define_carrier("USPS", r"usps|(?:u\.?s\.?|united states) postal service", "usps.com"),
     _define_carrier("DHL", r"dhl", "dhl.com", "dhl.de", "dhl.co.uk", "dhlecommerce.com"),
-    _define_carrier("Amazon", r"amazon (?:logistics|shipping)|amzl", "track.amazon.com"),
+    _define_carrier(
+        "Amazon", r"amazon (?:logistics|shipping)|amzl|(?:(?<=via )|(?<=carrier: ))amazon",
+        "track.amazon.com",
+    ),
     _define_carrier("OnTrac", r"ontrac|lasership", "ontrac.com", "lasership.com"),
     _define_carrier(
         "Canada Post", r"canada post", "canadapost.ca", "canadapost-postescanada.ca",

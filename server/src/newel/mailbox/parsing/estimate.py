@@ -56,7 +56,8 @@ REVISION = re.compile(
 # In an advertisement or a policy, a date is about orders in general.
 GENERALIZATION = re.compile(
     r"\b(?:order (?:by|within|now|before|today)|free (?:\w+ )?delivery|most (?:orders|items)"
-    r"|orders (?:placed|over|typically|usually)|if (?:you|your|it)|as soon as today|orders are|monday(?: through | ?- ?| to )(?:fri|sat)\w+)\b",
+    r"|orders (?:placed|over|typically|usually)|if (?:you|your|it)|as soon as today|orders are"
+    r"|monday(?: through | ?- ?| to )(?:fri|sat)\w+)\b",
     re.IGNORECASE,
 )
 DURATION_LEAD = re.compile(r"(?:\b(?:in|within|is|takes?|about|approximately|of)|[:(]|^) ?$", re.I)
@@ -125,7 +126,9 @@ def _find_candidates(
             )
             revision_context = context if context_start or TOPIC.search(context) else wider_context
             confidence = _rate_mention(mention, revision_context, sent_on)
-            is_general = GENERALIZATION.search(wider_context + sentence[mention.start : mention.end])
+            is_general = GENERALIZATION.search(
+                wider_context + sentence[mention.start : mention.end]
+            )
             if is_arrival and confidence and not is_general:
                 yield confidence, mention
             context_start = mention.end

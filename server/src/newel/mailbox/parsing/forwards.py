@@ -1,11 +1,13 @@
 """Finds the original message inside an inline forward."""
 
 import re
+from contextlib import suppress
 from dataclasses import dataclass, replace
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 
 from dateutil import parser as date_parser
 
+from newel.mailbox.parsing.mime import PLAUSIBLE_YEARS
 from newel.mailbox.parsing.types import Document
 
 MAX_FORWARD_DEPTH = 10
@@ -26,7 +28,7 @@ ATTRIBUTION = re.compile(
 )
 ADDRESS = re.compile(r"[\w.+=-]{1,64}@[\w.-]{1,200}\w")
 TIME_ZONE = re.compile(r"(?<=[\dM]) ?(?:\(?(?![AP]M)[A-Z]{3,5}\)?|[+-]\d{4})(?:[+-][\d:]+)?.*$")
-UTC_OFFSET = re.compile(r" [+-]\d{4}\b")
+UTC_OFFSET = re.compile(r" ([+-][01]\d[0-5]\d)\b")
 
 
 @dataclass(frozen=True)
@@ -85,15 +87,16 @@ def _parse_quoted_date(value: str, forwarded_at: datetime) -> datetime | None:
     Of the two readings of `02/10/2027`, the latest that precedes `forwarded_at` is returned.
     """
     offset = UTC_OFFSET.search(value)
-    text = TIME_ZONE.sub("", value[:100]) + (offset[0] if offset else "")
-    midnight = forwarded_at.replace(hour=0, minute=0, second=0, microsecond=0)
+    zone = datetime.strptime(offset[1], "%z").tzinfo if offset else forwarded_at.tzinfo
+    text = TIME_ZONE.sub("", value[:100])
+    midnight = datetime.combine(forwarded_at.date(), time.min)
     readings: list[datetime] = []
     for is_day_first in (False,) if re.match(r"\d{4}", text) else (False, True):
-        try:
-            reading = date_parser.parse(text, default=midnight, dayfirst=is_day_first, fuzzy=True)
-            if reading.year >= 2000 and reading.utcoffset() is not None:
-                readings.append(reading)
-        except (ValueError, ArithmeticError):
-            continue
+        with suppress(ValueError, ArithmeticError):
+            reading = date_parser.parse(
+                text, default=midnight, dayfirst=is_day_first, fuzzy=True, ignoretz=True
+            )
+            if reading.year in PLAUSIBLE_YEARS:
+                readings.append(reading.replace(tzinfo=zone))
     earlier = [reading for reading in readings if reading <= forwarded_at + timedelta(days=1)]
-    return max(earlier) if earlier else next((r for r in readings if r.year < 2200), None)
+    return max(earlier) if earlier else next(iter(readings), None)

@@ -27,7 +27,8 @@ NUMBERED_STEP = re.compile(
 TRAILER_HEADING = re.compile(
     r"^(?:recommended (?:for you|products|items)|recommendations|you (?:may|might) also"
     r"|customers (?:who|also)|(?:frequently|often) bought|related (?:items|products)"
-    r"|(?:top )?picks for you|complete (?:the look|your (?:project|room|look))|more to (?:love|explore)"
+    r"|(?:top )?picks for you|complete (?:the look|your (?:project|room|look))|more to "
+    r"(?:love|explore)"
     r"|inspired by your|frequently asked questions|terms (?:and|&) conditions apply)",
     re.IGNORECASE | re.MULTILINE,
 )

@@ -14,12 +14,14 @@ from newel.mailbox.parsing.html_text import convert_html
 from newel.mailbox.parsing.plain_text import find_links, normalize_text
 from newel.mailbox.parsing.types import Document, UnreadableMailError
 
-# Text parts precede attachments, so the lines past this limit (7 MB of base64) hold no text.
+# Text parts precede attachments, so only the head of a message is parsed.
+MAX_HEAD_BYTES = 7_000_000
 MAX_LINE_COUNT = 100_000
 MAX_DEPTH = 20
 MAX_PART_COUNT = 500
 MAX_HEADER_LENGTH = 2_000
 MAX_BODY_LENGTH = 1_000_000
+PLAUSIBLE_YEARS = range(2000, 2200)
 
 LINE_END = re.compile(rb"\r\n?|\n")
 HTML_TAG = re.compile(r"<(?:!doctype html|html|body|table|td|div)\b", re.IGNORECASE)
@@ -56,8 +58,9 @@ class BoundedMessage(Message):
 
 
 def read_message(raw: bytes) -> Message:
-    last_line_end = next(islice(LINE_END.finditer(raw), MAX_LINE_COUNT, None), None)
-    head = raw[: last_line_end.end()] if last_line_end else raw
+    head = raw[:MAX_HEAD_BYTES]
+    last_line_end = next(islice(LINE_END.finditer(head), MAX_LINE_COUNT, None), None)
+    head = head[: last_line_end.end()] if last_line_end else head
     head = head.removeprefix(b"\xef\xbb\xbf").lstrip()
     return message_from_bytes(head, BoundedMessage, policy=BoundedPolicy())
 
@@ -124,7 +127,7 @@ def read_sent_at(message: Message) -> datetime | None:
             sent_at = parsedate_to_datetime(value.strip())
         except (ValueError, OverflowError):
             continue
-        if 2000 <= sent_at.year < 2200:
+        if sent_at.year in PLAUSIBLE_YEARS:
             return sent_at if sent_at.tzinfo else sent_at.replace(tzinfo=UTC)
     return None
 

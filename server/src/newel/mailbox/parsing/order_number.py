@@ -18,9 +18,7 @@ LABELS = (
     r"receipt|invoice|purchase order|\bP\.?O\.?(?= ?(?:#|n|:))",
 )
 PATTERNS = tuple(
-    re.compile(
-        rf"\b(?:{label}){SEPARATOR}{NUMBER}(?![\w%@]|[.,:]\d)", re.IGNORECASE | re.MULTILINE
-    )
+    re.compile(rf"\b(?:{label}){SEPARATOR}{NUMBER}(?![\w%@]|[.,:]\d)", re.IGNORECASE | re.MULTILINE)
     for label in LABELS
 )
 SUBJECT_NUMBER = re.compile(rf"\b(?:order|purchase)\b.{{0,60}}[#(] ?{NUMBER}", re.IGNORECASE)

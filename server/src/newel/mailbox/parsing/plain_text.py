@@ -17,7 +17,8 @@ PUNCTUATION = str.maketrans(
 )
 QUOTE_PREFIX = re.compile(r"^[> \t]+")
 DECORATION = re.compile(r"\*+|\[(?:image|cid):[^\]]{0,200}\]")
-COLUMN_GAP = re.compile(r" *\t[ \t]*| {3,}")
+# Spaces between single digits are letter-spacing, not columns.
+COLUMN_GAP = re.compile(r" *\t[ \t]*|(?<! \d) {3,}|(?<= \d) {3,}(?!\d | )")
 # A hard-wrapped line continues when it ends with a word that cannot end a sentence.
 CONTINUING_END = re.compile(
     r"\b(?:a|an|and|are|as|be|been|between|by|for|from|has|have|if|is|not|of|on|once|the|to"

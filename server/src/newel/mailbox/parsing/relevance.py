@@ -9,7 +9,8 @@ OPENING_LENGTH = 400
 OTHER_KIND_SUBJECT = re.compile(
     r"\b(?:donat\w+|(?:your|a) (?:generous |monthly )?(?:gift|contribution|pledge)\b(?! card)"
     r"|subscription|membership|newsletter|daily digest|password|verification|statement"
-    r"|your (?:\w+ )?(?:cart|basket|quote|quotation)|(?:quote|estimate) ?#|reservation|forwarding confirmation"
+    r"|your (?:\w+ )?(?:cart|basket|quote|quotation)|(?:quote|estimate) ?#|reservation"
+    r"|forwarding confirmation"
     r"|your return|return (?:label|request|received|confirm\w+|authori\w+|#))",
     re.IGNORECASE,
 )

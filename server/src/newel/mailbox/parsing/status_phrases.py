@@ -17,7 +17,9 @@ WE_HAVE = rf"\bwe(?:'ve| have)? {ADVERB}"
 # An order number between a noun and its verb: "Order #123 shipped".
 REFERENCE = r"(?: (?:no\.? |number )?\(?#? ?[\w-]*\d[\w-]*\)?)?:?(?: -)?"
 STATUS_LABEL = r"\bstatus(?: is now| changed to| updated to)?:? "
-ARRIVAL_DATE = r"(?:delivery|arrival|ship(?:ping)?|completion|pick-?up) (?:date|estimate|window|day)"
+ARRIVAL_DATE = (
+    r"(?:delivery|arrival|ship(?:ping)?|completion|pick-?up) (?:date|estimate|window|day)"
+)
 
 # In order of precedence within one sentence.
 STATEMENTS: dict[OrderStatus, re.Pattern[str]] = {
@@ -28,57 +30,75 @@ STATEMENTS: dict[OrderStatus, re.Pattern[str]] = {
         rf"\b{GOODS}(?:\(s\))?{REFERENCE} {ADVERB}cancell?ed",
         rf"^cancell?ed(?::| -| {GOODS})|{STATUS_LABEL}cancell?ed",
         r"\bcancell?ation (?:confirm\w+|notice|notification|of (?:your )?(?:order|item))",
-        r"\bcancell?ation (?:request )?(?:is|was|has been) (?:complete|processed|confirmed|approved)",
+        r"\bcancell?ation (?:request )?(?:is|was|has been) "
+        r"(?:complete|processed|confirmed|approved)",
         rf"\b(?:order|item){REFERENCE} cancell?ation(?! (?:polic|request|fee))",
-        r"\b(?:unable to|can't|cannot|could not|couldn't) fulfill? (?:your|this|the) (?:order|item)",
+        r"\b(?:unable to|can't|cannot|could not|couldn't) fulfill? (?:your|this|the) "
+        r"(?:order|item)",
     ),
     OrderStatus.DELAYED: _compile_alternatives(
         rf"(?:{PERFECT_PASSIVE}|(?:\bis|\bare|'s|\bwill be) {ADVERB}(?:being )?)"
-        r"(?:delayed|postponed|rescheduled|pushed (?:back|out)|held up|(?:on )?back-? ?order(?:ed)?)",
+        r"(?:delayed|postponed|rescheduled|pushed (?:back|out)|held up|(?:on )?back-? ?order"
+        r"(?:ed)?)",
         rf"\b{GOODS}{REFERENCE} (?:delay(?:ed)?|rescheduled|postponed|back-?ordered|exception)\b",
-        rf"^(?:delay(?:ed)?|back-?order(?:ed)?)(?::| -| on| in)|{STATUS_LABEL}(?:delay|exception|back)",
+        rf"^(?:delay(?:ed)?|back-?order(?:ed)?)(?::| -| on| in)|{STATUS_LABEL}"
+        r"(?:delay|exception|back)",
         r"\b(?:delay|back-? ?order) (?:notice|notification|alert|update)\b",
         r"\b(?:shipping|production|weather|transit|manufacturing) delay\b",
         r"\b(?:a|an|the|this) (?:\w+ ){0,2}delay (?:in|with|on|to|of|affecting) (?:\w+ )?your\b",
-        r"\b(?:there(?:'s| is| has been|'s been)|experienc\w+|encountered|caused) an? (?:\w+ )?delay",
+        r"\b(?:there(?:'s| is| has been|'s been)|experienc\w+|encountered|caused) an? "
+        r"(?:\w+ )?delay",
         r"\b(?:sorry|apologi[sz]e) (?:for|about) (?:the|this) (?:\w+ )?delay",
         r"\brunning (?:a (?:little|bit) |\w+ \w+ )?(?:late|behind)|\bbehind schedule",
         r"\b(?:later|longer) than (?:we )?(?:originally |first )?(?:expected|planned|anticipated"
         r"|estimated|promised|scheduled|quoted|hoped)|\barriv(?:e|ing) late\b",
         rf"{WE_HAVE}(?:(?:had|need|have) to )?(?:reschedule|postpone|push(?:ed)? back)",
         r"\b(?:has|have) (?:delayed|slipped|pushed)\b|\bexperiencing delays (?:with|on) your\b",
-        r"\b(?:won't|will not|no longer) (?:be )?(?:arriv|ship|ready|delivered)\w* (?:on|by|as|until|in time)",
-        r"\b(?:unable to|could not|couldn't|tried to|attempted to) (?:be )?(?:deliver|complete (?:your|the) deliver)",
-        r"\bdelivery (?:was )?attempt(?:ed)?\b|\b(?:attempted|missed|failed) delivery|\bwe missed you",
+        r"\b(?:won't|will not|no longer) (?:be )?(?:arriv|ship|ready|delivered)\w* "
+        r"(?:on|by|as|until|in time)",
+        r"\b(?:unable to|could not|couldn't|tried to|attempted to) (?:be )?"
+        r"(?:deliver|complete (?:your|the) deliver)",
+        r"\bdelivery (?:was )?attempt(?:ed)?\b|\b(?:attempted|missed|failed) delivery"
+        r"|\bwe missed you",
     ),
     OrderStatus.DELIVERED: _compile_alternatives(
-        rf"{PERFECT_PASSIVE}(?:delivered|signed for|dropped off|left (?:at|in|on|with) (?:your|the|a))",
+        rf"{PERFECT_PASSIVE}(?:delivered|signed for|dropped off|left (?:at|in|on|with) "
+        r"(?:your|the|a))",
         rf"{WE_HAVE}(?:delivered|dropped off)|\b(?:has|have) {ADVERB}delivered (?:your|the|a)\b",
         r"\b(?:driver|courier|team|crew) (?:delivered|dropped off|left) your\b",
-        rf"\b{GOODS}{REFERENCE} (?:is )?{ADVERB}delivered(?! (?:by|between|in|within|free|fast|right|straight))",
+        rf"\b{GOODS}{REFERENCE} (?:is )?{ADVERB}delivered"
+        r"(?! (?:by|between|in|within|free|fast|right|straight))",
         rf"^delivered(?::| -|!| on\b| at\b| today)|{STATUS_LABEL}delivered",
         rf"\b(?:your|the) (?:\S+ ){{0,5}}(?:has|have) {ADVERB}arrived",
         rf"\byour (?:\S+ ){{0,2}}{GOODS} (?:arrived|is here)\b",
-        r"\bdelivery (?:is |was |has been )?(?:now )?complete|\bproof of delivery (?:for|is attached)",
-        r"\bthank(?:s| you) for (?:picking up|collecting)|\byou(?:'ve| have)? (?:picked up|collected)",
+        r"\bdelivery (?:is |was |has been )?(?:now )?complete|\bproof of delivery "
+        r"(?:for|is attached)",
+        r"\bthank(?:s| you) for (?:picking up|collecting)|\byou(?:'ve| have)? "
+        r"(?:picked up|collected)",
     ),
     OrderStatus.SHIPPED: _compile_alternatives(
-        rf"(?:\bhas|\bhave|'s|'ve|\bwas|\bwere|\bjust|\bwe) {ADVERB}(?:been )?(?:shipped|d[ei]spatched)",
+        rf"(?:\bhas|\bhave|'s|'ve|\bwas|\bwere|\bjust|\bwe) {ADVERB}(?:been )?"
+        r"(?:shipped|d[ei]spatched)",
         r"\byour (?:\S+ ){1,3}(?<!be )(?<!is )(?<!are )(?<!ing )shipped\b",
-        rf"\b{GOODS}{REFERENCE} (?:is )?{ADVERB}(?:shipped|d[ei]spatched)\b(?! (?:from|by|to|separ))",
+        rf"\b{GOODS}{REFERENCE} (?:is )?{ADVERB}(?:shipped|d[ei]spatched)\b"
+        r"(?! (?:from|by|to|separ))",
         rf"^(?:shipped|d[ei]spatched)(?::| -|!)|{STATUS_LABEL}(?:shipped|d[ei]spatched)",
         r"\bon (?:its|it's|the|their|our) way\b|\bin transit\b|\ben route\b|\bout for delivery\b",
         r"\b(?:ship(?:ping|ment)?|d[ei]spatch) (?:confirmation|notification|notice)\b(?! e-?mail)",
         r"\b(?:has|have) left (?:our|the) |\b(?:is|are) head(?:ed|ing) (?:your way|to you)",
-        rf"{PERFECT_PASSIVE}(?:picked up|collected|tendered|handed (?:over|off|to)|loaded|sent out)",
+        rf"{PERFECT_PASSIVE}(?:picked up|collected|tendered|handed (?:over|off|to)|loaded"
+        r"|sent out)",
         r"\b(?:is|are|'s|now) (?:ready|available|waiting) (?:for|to) (?:be )?(?:pick|collect)",
         r"^ready (?:for|to) (?:pick|collect)|\b(?:package|parcel) to (?:pick up|collect)",
-        r"\b(?:arriv(?:es|ing)|coming|delivered|delivery is|scheduled for delivery) (?:today|tomorrow)",
+        r"\b(?:arriv(?:es|ing)|coming|delivered|delivery is|scheduled for delivery) "
+        r"(?:today|tomorrow)",
     ),
     OrderStatus.ORDERED: _compile_alternatives(
-        rf"\b(?:order|purchase){REFERENCE} (?:confirm(?:ation|ed)|acknowledge?ment|received|placed)",
+        rf"\b(?:order|purchase){REFERENCE} "
+        r"(?:confirm(?:ation|ed)|acknowledge?ment|received|placed)",
         rf"\b(?:order|purchase)\b.{{0,40}}(?:{PERFECT_PASSIVE}|\bis {ADVERB})"
-        r"(?:received|placed|confirmed|accepted|submitted|in production|being (?:processed|prepared))",
+        r"(?:received|placed|confirmed|accepted|submitted|in production|being "
+        r"(?:processed|prepared))",
         rf"{WE_HAVE}(?:received|got|have) your (?:\S+ ){{0,3}}order|^ordered:",
         r"\b(?:confirmation of|confirming|processing|preparing|working on) your (?:\S+ ){0,3}order",
     ),
@@ -89,13 +109,15 @@ HINTS: dict[OrderStatus, re.Pattern[str]] = {
     OrderStatus.CANCELLED: _compile_alternatives(r"^cancell?ed\W*$"),
     OrderStatus.DELAYED: _compile_alternatives(
         rf"\b(?:new|revised|updated|changed?(?: to| in)?(?: your)?) (?:\w+ ){{0,2}}{ARRIVAL_DATE}",
-        rf"\b{ARRIVAL_DATE}.{{0,60}} (?:changed|moved|been (?:updated|revised))|\b(?:new|revised) eta\b",
+        rf"\b{ARRIVAL_DATE}.{{0,60}} (?:changed|moved|been (?:updated|revised))|\b"
+        r"(?:new|revised) eta\b",
         r"^delayed\W*$|\bnow (?:arriving|expected|estimated)\b|\bis (?:\w+ )?out of stock\b",
     ),
     OrderStatus.DELIVERED: _compile_alternatives(r"^delivered\W*$|^signed (?:for )?by\b"),
     OrderStatus.SHIPPED: _compile_alternatives(r"^(?:shipped|d[ei]spatched)\W*$"),
     OrderStatus.ORDERED: _compile_alternatives(
-        r"\bthank(?:s| you)(?: \w+ \w+)?,? for (?:your (?:\S+ ){0,3}(?:order|purchase)|ordering|shopping)",
+        r"\bthank(?:s| you)(?: \w+ \w+)?,? for "
+        r"(?:your (?:\S+ ){0,3}(?:order|purchase)|ordering|shopping)",
         r"\b(?:your|sales) (?:\S+ ){0,3}receipt\b|\border (?:summary|details|total)\b",
         r"\bdelivery (?:\w+ )?(?:is |has been )?(?:scheduled|confirmed|booked)",
     ),

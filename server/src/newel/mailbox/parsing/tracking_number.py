@@ -26,7 +26,7 @@ MAX_BARE_NUMBER_COUNT = 200
 CARRIER_NAME = "|".join(carrier.name_pattern.pattern for carrier in CARRIERS)
 NUMBER_WORD = r"(?:numbers?|no\b\.?|nbr|id|code|ref(?:erence)?|pin|#)(?:\(s\))?"
 # Carriers print long numbers in groups, as in "9400 1112 0108 0805 4830 16".
-NUMBER = r"(?-i:[0-9A-Z]+(?:[ -](?:[0-9A-Z]{0,3}\d[0-9A-Z]*|[0-9A-Z]{1,3})\b){0,34})"
+NUMBER = r"(?-i:[0-9A-Z]+(?:(?: - |[ -])(?:[0-9A-Z]{0,3}\d[0-9A-Z]*|[0-9A-Z]{1,3})\b){0,34})"
 LABELS = (
     rf"(?:tracking|\bpro\b|(?:air ?)?waybill|\bawb\b|consignment)(?: ?/ ?\w+)?"
     rf"(?: {NUMBER_WORD}| ?#| info\w*| details)?",
@@ -47,7 +47,8 @@ LINK_PARAMETER = re.compile(
 )
 BARE_NUMBER = re.compile(r"(?<![\w-])(?:\d{4}(?: \d{4}){2,7}(?: \d{2})?|[0-9A-Z]{10,34})(?![\w-])")
 OTHER_LABEL = re.compile(
-    r"\b(?:order|reference|invoice|account|phone|tel|call|sku|item|model|upc|po)\b[^\d\n]{0,12}\s?$",
+    r"\b(?:order|reference|invoice|account|phone|tel|call|sku|item|model|upc"
+    r"|po)\b[^\d\n]{0,12}\s?$",
     re.IGNORECASE,
 )
 PHONE_OR_DATE = re.compile(r"(?:1-)?8\d\d-\d{3}-\d{4}|20\d\d-\d\d-\d\d|\d\d-\d\d-20\d\d")
@@ -99,7 +100,9 @@ def _find_linked_numbers(links: tuple[str, ...]) -> Iterator[str]:
     for link in links:
         # Click trackers carry the destination as an encoded parameter.
         url = unquote(link[:MAX_LINK_LENGTH])
-        yield from (value.upper() for value in LINK_PARAMETER.findall(url) if _is_linked(value, url))
+        yield from (
+            value.upper() for value in LINK_PARAMETER.findall(url) if _is_linked(value, url)
+        )
         if carrier := find_link_carrier(url):
             tokens = BARE_NUMBER.findall(url)
             yield from (token for token in tokens if is_carrier_number(token, carrier.name))

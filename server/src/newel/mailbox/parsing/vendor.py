@@ -16,7 +16,8 @@ PERSONAL_DOMAIN = re.compile(
 PLATFORM_DOMAIN = re.compile(r"shopify|narvar|aftership|shipstation|squareup|intuit|sendgrid|route")
 FREIGHT_SENDER = re.compile(r"\b(?:freight|logistics|trucking|transport\w*|couriers?)\b", re.I)
 DEPARTMENT = (
-    r"(?:customer (?:service|care|support|experience)|(?:online )?orders?(?: (?:desk|status|updates?"
+    r"(?:customer (?:service|care|support|experience)|(?:online )?orders?"
+    r"(?: (?:desk|status|updates?"
     r"|confirmations?|tracking))?|shipping|shipments?|deliver(?:y|ies)|sales|support|service|team"
     r"|notifications?|updates?|tracking|receipts?|info|alerts?|dispatch|auto-?confirm|hello"
     r"|(?:do[ _-]?not|no)[ _-]?reply|department|dept\.?)"
