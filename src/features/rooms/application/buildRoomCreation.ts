@@ -1,6 +1,11 @@
 import { type Change, createRow } from '@/shared/domain/changes';
 
-/** Creates an unmeasured room. */
-export function buildRoomCreation(roomId: string, name: string): Change[] {
-  return [createRow('room', roomId, { name: name.trim() })];
+import type { RoomDimensions } from '../domain/roomAreas';
+
+export function buildRoomCreation(
+  roomId: string,
+  name: string,
+  dimensions: Partial<RoomDimensions> = {},
+): Change[] {
+  return [createRow('room', roomId, { name: name.trim(), ...dimensions })];
 }

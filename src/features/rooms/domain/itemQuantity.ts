@@ -1,3 +1,4 @@
+import { roundTo } from '@/shared/domain/decimal';
 import type { Item } from '@/shared/domain/entities';
 
 import {
@@ -8,7 +9,6 @@ import {
   DEFAULT_OVERAGE_PCT,
   DEFAULT_PAINT_COVERAGE_SQ_FT,
   DIAGONAL_OVERAGE_PCT,
-  roundUp,
 } from './calculators';
 import { type HomeUnits, toHomeUnits } from './measurements';
 import { computeFloorArea, computeNetWallArea, type RoomDimensions } from './roomAreas';
@@ -27,9 +27,16 @@ export type CalculatorInputs = Pick<
 
 export type CalculatorKind = Exclude<Item['calcKind'], 'none'>;
 
+export const CALCULATOR_KINDS: readonly CalculatorKind[] = [
+  'floor_area',
+  'tile',
+  'flooring',
+  'paint',
+];
+
 export type ItemQuantity = Pick<Item, 'quantity' | 'unit'>;
 
-const AREA_UNITS: Record<HomeUnits, string> = { imperial: 'sq ft', metric: 'm²' };
+export const AREA_UNITS: Record<HomeUnits, string> = { imperial: 'sq ft', metric: 'm²' };
 const AREA_DECIMAL_COUNT = 2;
 
 export function getDefaultCalculatorInputs(calcKind: Item['calcKind']): CalculatorInputs {
@@ -45,9 +52,22 @@ export function getDefaultCalculatorInputs(calcKind: Item['calcKind']): Calculat
   };
 }
 
-/** A diagonal layout replaces the default overage. Any other overage is the user's and stays. */
-export function getEffectiveOverage({ overagePct, isDiagonal }: CalculatorInputs): number {
-  return isDiagonal && overagePct === DEFAULT_OVERAGE_PCT ? DIAGONAL_OVERAGE_PCT : overagePct;
+export function getLayoutInputs(isDiagonal: boolean): Partial<CalculatorInputs> {
+  return { isDiagonal, overagePct: isDiagonal ? DIAGONAL_OVERAGE_PCT : DEFAULT_OVERAGE_PCT };
+}
+
+/** Copies only the calculator's fields from an item. */
+export function getCalculatorInputs(item: CalculatorInputs): CalculatorInputs {
+  return {
+    calcKind: item.calcKind,
+    calcSurface: item.calcSurface,
+    customAreaSqFt: item.customAreaSqFt,
+    overagePct: item.overagePct,
+    isDiagonal: item.isDiagonal,
+    boxCoverageSqFt: item.boxCoverageSqFt,
+    coatCount: item.coatCount,
+    paintCoverageSqFt: item.paintCoverageSqFt,
+  };
 }
 
 /** Returns square feet, or null while the measurements that the surface needs are missing. */
@@ -64,7 +84,7 @@ export function computeSurfaceArea(room: RoomDimensions, inputs: CalculatorInput
 }
 
 function toAreaQuantity(areaSqFt: number, units: HomeUnits): ItemQuantity {
-  const quantity = roundUp(toHomeUnits(areaSqFt, 'area', units), AREA_DECIMAL_COUNT);
+  const quantity = roundTo(toHomeUnits(areaSqFt, 'area', units), AREA_DECIMAL_COUNT);
   return { quantity, unit: AREA_UNITS[units] };
 }
 
@@ -87,7 +107,7 @@ export function calculateItemQuantity(
     case 'flooring': {
       const { requiredSqFt, boxCount } = computeMaterialQuantity({
         areaSqFt,
-        overagePct: getEffectiveOverage(inputs),
+        overagePct: inputs.overagePct,
         boxCoverageSqFt: inputs.boxCoverageSqFt,
       });
       return boxCount === null

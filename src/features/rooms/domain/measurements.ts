@@ -9,12 +9,13 @@ import { roundTo } from '@/shared/domain/decimal';
 
 export type HomeUnits = Home['units'];
 
-/** Stored as feet, square feet and square feet per gallon, whatever the home's units are. */
-export type Measure = 'length' | 'area' | 'paintCoverage';
+/** Stored as feet, square feet, gallons and square feet per gallon, whatever the home's units are. */
+export type Measure = 'length' | 'area' | 'volume' | 'paintCoverage';
 
 const METRIC_FACTORS: Record<Measure, number> = {
   length: METERS_PER_FOOT,
   area: SQUARE_METERS_PER_SQUARE_FOOT,
+  volume: LITERS_PER_GALLON,
   paintCoverage: SQUARE_METERS_PER_SQUARE_FOOT / LITERS_PER_GALLON,
 };
 
