@@ -10,6 +10,7 @@ export {
   getDefaultCalculatorInputs,
 } from './domain/itemQuantity';
 export { computeFloorArea, UNMEASURED_ROOM } from './domain/roomAreas';
+export { useSortedRooms } from './hooks/useSortedRooms';
 export { useUnitsChange } from './hooks/useUnitsChange';
 export { default as roomsStrings } from './locales/en.json';
 export { RoomDetailScreen, type RoomDetailScreenProps } from './screens/RoomDetailScreen';

@@ -129,6 +129,10 @@ describe('values', () => {
     expect(parseCell('quantity', '7 boxes').rows).toMatchObject([{ quantity: 7, unit: 'boxes' }]);
   });
 
+  test('drops NUL characters', () => {
+    expect(listNames(parseText('name,quantity\nWall ti\0le,2'))).toEqual(['Wall tile']);
+  });
+
   test('reads full-width digits', () => {
     expect(parseCell('quantity', '１４').rows[0]?.quantity).toBe(14);
   });
@@ -258,7 +262,7 @@ describe('export', () => {
       fc.constantFrom('=SUM(A1)', "'=SUM(A1)", 'Total', 'name'),
     )
     .map(value => value.trim())
-    .filter(value => value !== '');
+    .filter(value => value !== '' && !value.includes('\0'));
   const values: fc.Arbitrary<ChecklistCsvValues> = fc.record({
     name: text,
     category: fc.constantFrom('tile', 'appliance', 'other'),

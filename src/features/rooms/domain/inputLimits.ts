@@ -1,4 +1,4 @@
-/** The largest value of each calculator input. The server enforces the same limits. */
+/** The largest value of each calculator input. */
 export const INPUT_LIMITS = {
   overagePct: 100,
   coatCount: 10,

@@ -32,6 +32,9 @@ export function useCalculationText(): CalculationText {
   const { units } = format;
 
   const describeQuantity = ({ quantity, unit }: ItemQuantity): string => {
+    if (quantity === 0) {
+      return t('quantity.unknown');
+    }
     const unitKey = UNIT_KEYS[unit];
     const value = format.number(quantity);
     return unitKey ? t(`quantity.${unitKey}`, { count: quantity, value }) : `${value} ${unit}`;

@@ -32,8 +32,14 @@ export function useCalculator(linkedItems: readonly Item[], initialItemId?: stri
   const defaultInputs = getDefaultCalculatorInputs(kind);
   const items = linkedItems.filter(item => item.calcKind === kind);
   const targetItem = items.length === 1 ? items[0] : items.find(item => item.id === initialItemId);
+  // Among several, the one with the usual surface and coats: wall paint, and not primer.
   const sourceItem =
-    targetItem ?? items.find(item => item.calcSurface === defaultInputs.calcSurface);
+    targetItem ??
+    items.find(
+      item =>
+        item.calcSurface === defaultInputs.calcSurface &&
+        item.coatCount === defaultInputs.coatCount,
+    );
   const inputs = drafts[kind] ?? getCalculatorInputs(sourceItem ?? defaultInputs);
 
   return {

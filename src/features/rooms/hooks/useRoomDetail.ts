@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteRow, updateRow } from '@/shared/domain/changes';
 import type { Item, Room } from '@/shared/domain/entities';
+import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useActiveHome, useCommit } from '@/shared/sync';
 import { type Disclosure, type MenuAction, useDisclosure } from '@/shared/ui';
 
@@ -36,7 +37,8 @@ export function useRoomDetail(room: Room, initialItemId?: string): RoomDetail {
   const { t } = useTranslation('rooms');
   const navigation = useNavigation();
   const commit = useCommit();
-  const { units, capabilities } = useActiveHome();
+  const { units } = useFormatters();
+  const canEdit = useActiveHome()?.capabilities.canEdit ?? false;
   const renameSheet = useDisclosure();
   const [editedField, setEditedField] = useState<keyof RoomDimensions | null>(null);
 
@@ -68,11 +70,11 @@ export function useRoomDetail(room: Room, initialItemId?: string): RoomDetail {
   ];
 
   return {
-    canEdit: capabilities.canEdit,
+    canEdit,
     linkedItems,
     calculator,
     calculation: result && { roomId: room.id, inputs: calculator.inputs, result },
-    menuActions: capabilities.canEdit ? menuActions : [],
+    menuActions: canEdit ? menuActions : [],
     renameSheet,
     renameRoom: name =>
       commit([updateRow('room', room.id, { name })], {

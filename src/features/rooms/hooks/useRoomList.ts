@@ -34,7 +34,7 @@ export function useRoomList(): RoomList {
   const navigation = useNavigation();
   const rooms = useSortedRooms();
   const { items } = useCalculatedItems();
-  const { capabilities } = useActiveHome();
+  const canEdit = useActiveHome()?.capabilities.canEdit ?? false;
   const creationSheet = useDisclosure();
 
   const getBadge = (room: Room): BadgeProps | null => {
@@ -71,7 +71,7 @@ export function useRoomList(): RoomList {
       totalAreaSqFt > 0
         ? t('list.summary', { count: rooms.length, area: format.area(totalAreaSqFt) })
         : undefined,
-    canEdit: capabilities.canEdit,
+    canEdit,
     creationSheet,
     openRoom: roomId => navigation.navigate('RoomDetail', { roomId }),
   };

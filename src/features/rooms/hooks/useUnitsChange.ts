@@ -1,5 +1,5 @@
 import { updateRow } from '@/shared/domain/changes';
-import { useActiveHome, useCommit, useHomeReader } from '@/shared/sync';
+import { useCommit, useHomeReader } from '@/shared/sync';
 
 import { buildRecalculation } from '../application/buildRecalculation';
 import type { HomeUnits } from '../domain/measurements';
@@ -7,11 +7,10 @@ import { UNMEASURED_ROOM } from '../domain/roomAreas';
 import { useCalculatedItems } from './useCalculatedItems';
 
 /**
- * Returns a function that sets the home's units and converts its calculated quantities in the same
+ * Returns a function that sets the active home's units and converts its calculated quantities in the same
  * mutation. Manual and ordered quantities keep their own unit, so they stay true.
  */
-export function useUnitsChange(): (units: HomeUnits) => Promise<boolean> {
-  const home = useActiveHome();
+export function useUnitsChange(homeId: string): (units: HomeUnits) => Promise<boolean> {
   const reader = useHomeReader();
   const commit = useCommit();
   const { items } = useCalculatedItems();
@@ -20,6 +19,6 @@ export function useUnitsChange(): (units: HomeUnits) => Promise<boolean> {
       const room = item.roomId ? reader.getRow('room', item.roomId) : undefined;
       return buildRecalculation(room ?? UNMEASURED_ROOM, [item], units);
     });
-    return commit([updateRow('home', home.id, { units }), ...itemChanges]);
+    return commit([updateRow('home', homeId, { units }), ...itemChanges]);
   };
 }

@@ -9,7 +9,7 @@ import {
   splitNumberCell,
 } from './numberText';
 
-const MAX_QUANTITY = 1_000_000;
+const MAX_QUANTITY = 1_000_000_000;
 const MAX_LEAD_TIME_DAYS = 365;
 const DAYS_PER_WEEK = 7;
 

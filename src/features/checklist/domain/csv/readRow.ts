@@ -19,7 +19,6 @@ import type { CsvRecord } from './splitRecords';
 
 const DEFAULT_QUANTITY = { quantity: 1, unit: '' };
 const DEFAULT_UNIT = 'each';
-const MAX_UNIT_LENGTH = MAX_NAME_LENGTH;
 const TOTAL_PATTERN = /^(?:(?:grand|sub|project|estimated)[ -]?)?(?:totals?|sum)(?: cost)?:?$/i;
 
 export interface RowContext {
@@ -30,10 +29,10 @@ export interface RowContext {
 
 type CellGetter = (field: HeaderField) => string;
 
-function readText(getCell: CellGetter, column: CsvColumn, maximumLength = MAX_NAME_LENGTH): string {
+function readText(getCell: CellGetter, column: CsvColumn): string {
   const text = unescapeFormula(getCell(column));
-  if (text.length > maximumLength) {
-    throw new CsvCellError(column, 'tooLong', maximumLength);
+  if (text.length > MAX_NAME_LENGTH) {
+    throw new CsvCellError(column, 'tooLong', MAX_NAME_LENGTH);
   }
   return text;
 }
@@ -66,7 +65,7 @@ function readValues(
   const { quantity, unit: inlineUnit } = getCell('quantity')
     ? readQuantity(getCell('quantity'), () => getDecimalMark('quantity'))
     : DEFAULT_QUANTITY;
-  const unit = readText(getCell, 'unit', MAX_UNIT_LENGTH);
+  const unit = readText(getCell, 'unit');
   if (inlineUnit && unit && findUnit(inlineUnit) !== findUnit(unit)) {
     throw new CsvCellError('quantity', 'conflictingUnit');
   }

@@ -47,7 +47,11 @@ function isDataRecord({ rowNumber, cells }: CsvRecord, header: CsvRecord): boole
 
 /** Returns null when no row names a `name` column. Reading stops soon after `maximumRowCount` rows. */
 export function readTable(source: string, maximumRowCount: number): CsvTable | null {
-  const text = source.replace(/\r\n?/g, '\n').replace(SEPARATOR_LINE_PATTERN, '');
+  // The server cannot store the NUL character.
+  const text = source
+    .replaceAll('\0', '')
+    .replace(/\r\n?/g, '\n')
+    .replace(SEPARATOR_LINE_PATTERN, '');
   const match = findHeader(text);
   if (!match) {
     return null;
