@@ -33,3 +33,11 @@ export {
 } from './domain/scheduleEdits';
 export { compareSchedules, type ScheduleEffect } from './domain/scheduleEffect';
 export { useOrderTimingLookup, useSchedule } from './hooks/useSchedule';
+export { buildDeliveryLagReset } from './application/buildPhaseChanges';
+export { ScheduleIllustration } from './components/ScheduleIllustration';
+export { ScheduleSummary } from './components/ScheduleSummary';
+export { ScheduleTab, type ScheduleTabProps } from './components/ScheduleTab';
+export type { PhaseAnnotation } from './components/timeline/PhaseRow';
+export { PhaseTimeline, type PhaseAnnotations } from './components/timeline/PhaseTimeline';
+export { useEffectDescription } from './hooks/useEffectDescription';
+export { default as scheduleStrings } from './locales/en.json';

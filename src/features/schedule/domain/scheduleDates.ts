@@ -2,6 +2,7 @@ import { addDays, type CalendarDate } from '@/shared/domain/calendarDate';
 
 export const MIN_DURATION_DAYS = 1;
 export const MAX_DURATION_DAYS = 365;
+export const DURATION_LIMITS = { minimum: MIN_DURATION_DAYS, maximum: MAX_DURATION_DAYS };
 
 /** The margin between an item's expected arrival and the start of its phase. */
 export const ORDER_BUFFER_DAYS = 3;
@@ -37,4 +38,10 @@ export function computeOrderByDate(
   leadTimeDays: number,
 ): CalendarDate {
   return addDays(phaseStartDate, -(leadTimeDays + ORDER_BUFFER_DAYS));
+}
+
+export function isValidDuration(durationDays: number | null): durationDays is number {
+  return (
+    durationDays !== null && durationDays >= MIN_DURATION_DAYS && durationDays <= MAX_DURATION_DAYS
+  );
 }
