@@ -41,3 +41,4 @@ export type { PhaseAnnotation } from './components/timeline/PhaseRow';
 export { PhaseTimeline, type PhaseAnnotations } from './components/timeline/PhaseTimeline';
 export { useEffectDescription } from './hooks/useEffectDescription';
 export { default as scheduleStrings } from './locales/en.json';
+export { useScheduleEditor } from './hooks/useScheduleEditor';

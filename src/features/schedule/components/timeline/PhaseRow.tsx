@@ -21,9 +21,9 @@ const BAR_CLASSES = {
 
 /** What a feature above the schedule has to say about one phase. */
 export interface PhaseAnnotation {
-  readonly note: string;
+  readonly note?: string;
   /** Marks the phase as delayed. */
-  readonly warningIcon?: IconComponent;
+  readonly warning?: { readonly icon: IconComponent; readonly message: string };
 }
 
 interface PhaseRowProps {
@@ -49,10 +49,10 @@ export function PhaseRow({
   const baselineSpan = getSpan(scale, baseline);
   const isMoved = baseline.startDate !== phase.startDate || baseline.endDate !== phase.endDate;
   const dates = format.dateRange(phase.startDate, phase.endDate);
-  const label = [phase.name, dates, t(`status.${phase.status}`), annotation?.note]
+  const { note, warning } = annotation ?? {};
+  const label = [phase.name, dates, t(`status.${phase.status}`), warning?.message, note]
     .filter(Boolean)
     .join(', ');
-  const warningIcon = annotation?.warningIcon;
   const statusBarClass =
     isSelected && phase.status === 'pending' ? 'bg-primary' : BAR_CLASSES[phase.status];
   // Text is opaque so that the today line does not strike through it.
@@ -68,23 +68,28 @@ export function PhaseRow({
           <Text variant="bodyStrong" numberOfLines={2} className="shrink">
             {phase.name}
           </Text>
-          {warningIcon && <Icon icon={warningIcon} color="warning" size={16} />}
+          {warning && <Icon icon={warning.icon} color="warning" size={16} />}
         </View>
         <Text variant="secondary" color={isMoved ? 'info' : undefined} className={backgroundClass}>
           {dates}
         </Text>
       </View>
+      {warning && (
+        <Text variant="label" color="warning" className={clsx('self-start', backgroundClass)}>
+          {warning.message}
+        </Text>
+      )}
       <View className="min-h-6 justify-center">
         {isMoved && (
           <PhaseBar span={baselineSpan} className="border border-dashed border-muted-foreground" />
         )}
-        <PhaseBar span={span} className={warningIcon ? 'bg-highlight' : statusBarClass} />
+        <PhaseBar span={span} className={warning ? 'bg-highlight' : statusBarClass} />
         {isSelected && (
           <BarCaption span={span} hasHandle>
             <Badge tone="info" label={t('dayCount', { count: phase.durationDays })} />
           </BarCaption>
         )}
-        {!isSelected && annotation && (
+        {!isSelected && note !== undefined && (
           <BarCaption
             span={{
               start: Math.min(span.start, baselineSpan.start),
@@ -92,8 +97,8 @@ export function PhaseRow({
             }}
             hasHandle={false}
           >
-            <Text variant="label" color={warningIcon && 'warning'} className={backgroundClass}>
-              {annotation.note}
+            <Text variant="label" className={backgroundClass}>
+              {note}
             </Text>
           </BarCaption>
         )}
