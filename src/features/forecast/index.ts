@@ -1,12 +1,15 @@
 import { ForecastPreviewScreen } from './screens/ForecastPreviewScreen';
+import { OrderNextScreen } from './screens/OrderNextScreen';
 
 export { ForecastBanners } from './components/ForecastBanners';
 export { ForecastScheduleTab } from './components/ForecastScheduleTab';
 export { ItemDelayBanner } from './components/ItemDelayBanner';
+export { OrderNextSection } from './components/OrderNextSection';
 export { getExpectedDate, isOnSite } from './domain/arrival';
 export { useIsProjectAtRisk } from './hooks/useProjectForecast';
 export { default as forecastStrings } from './locales/en.json';
 
 export const forecastRoutes = {
   ForecastPreview: ForecastPreviewScreen,
+  OrderNext: OrderNextScreen,
 };

@@ -1,7 +1,8 @@
 import type { CalendarDate } from '@/shared/domain/calendarDate';
-import { roundTo } from '@/shared/domain/decimal';
+import { roundTo, sumBy } from '@/shared/domain/decimal';
+import type { Item } from '@/shared/domain/entities';
 
-const QUANTITY_DECIMALS = 3;
+export const QUANTITY_DECIMALS = 3;
 
 export interface DeliveryCounts {
   /** Everything that came, damaged units included. */
@@ -21,7 +22,19 @@ export function computeMissingQuantity(orderedQuantity: number, counts: Delivery
   return subtractQuantity(orderedQuantity, counts.receivedQuantity);
 }
 
-/** Returns the quantity that must be replaced. Surplus units make up for damaged ones. */
-export function computeShortfall(orderedQuantity: number, counts: DeliveryCounts): number {
-  return subtractQuantity(orderedQuantity, counts.receivedQuantity - counts.damagedQuantity);
+export function computeUsableQuantity(counts: DeliveryCounts): number {
+  return subtractQuantity(counts.receivedQuantity, counts.damagedQuantity);
+}
+
+/**
+ * Returns the quantity still to be replaced. Surplus units make up for damaged ones, and so do
+ * `replacements` that the checklist already has.
+ */
+export function computeShortfall(
+  orderedQuantity: number,
+  counts: DeliveryCounts,
+  replacements: readonly Pick<Item, 'quantity'>[] = [],
+): number {
+  const replacedQuantity = sumBy(replacements, item => item.quantity);
+  return subtractQuantity(orderedQuantity, computeUsableQuantity(counts) + replacedQuantity);
 }

@@ -12,6 +12,8 @@ import type { HomeReader } from '@/shared/domain/homeReader';
 
 export const ORDER_NEXT_WINDOW_DAYS = 14;
 
+const WEEK_DAYS = 7;
+
 /** What postponing one order does to the planned finish, whatever the other items do. */
 export type WaitingCost =
   | { readonly kind: 'notBlocking' | 'phaseStarted' }
@@ -70,4 +72,11 @@ export function listOrderNext(reader: HomeReader, today: CalendarDate): OrderNex
         first.daysUntilOrderBy - second.daysUntilOrderBy ||
         second.leadTimeDays - first.leadTimeDays,
     );
+}
+
+export function getOrderNextGroup({ daysUntilOrderBy }: OrderTiming): 'late' | 'week' | 'later' {
+  if (daysUntilOrderBy < 0) {
+    return 'late';
+  }
+  return daysUntilOrderBy <= WEEK_DAYS ? 'week' : 'later';
 }
