@@ -1,8 +1,11 @@
 import { authStrings } from '@/features/auth';
 import { checklistStrings } from '@/features/checklist';
 import { checklistTransferStrings } from '@/features/checklist-transfer';
+import { deliveriesStrings } from '@/features/deliveries';
+import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
 import { roomsStrings } from '@/features/rooms';
+import { scheduleStrings } from '@/features/schedule';
 import { templatesStrings } from '@/features/templates';
 
 /** The i18next namespace of each feature. */
@@ -10,7 +13,10 @@ export const featureStrings = {
   auth: authStrings,
   checklist: checklistStrings,
   checklistTransfer: checklistTransferStrings,
+  deliveries: deliveriesStrings,
+  forecast: forecastStrings,
   homes: homesStrings,
   rooms: roomsStrings,
+  schedule: scheduleStrings,
   templates: templatesStrings,
 };

@@ -1,5 +1,7 @@
 import { authRoutes } from '@/features/auth';
 import { checklistTransferRoutes } from '@/features/checklist-transfer';
+import { deliveriesRoutes } from '@/features/deliveries';
+import { forecastRoutes } from '@/features/forecast';
 import { homesRoutes } from '@/features/homes';
 import { roomsRoutes } from '@/features/rooms';
 
@@ -7,6 +9,8 @@ import { roomsRoutes } from '@/features/rooms';
 export const featureRoutes = {
   ...authRoutes,
   ...checklistTransferRoutes,
+  ...deliveriesRoutes,
+  ...forecastRoutes,
   ...homesRoutes,
   ...roomsRoutes,
 };
