@@ -133,3 +133,12 @@ def test_rejects_the_model_of_another_table_row(is_recalled):
 )
 def test_classifies_the_hazard(build_row, title, expected):
     assert extract_recall(Notice.model_validate(build_row(Title=title))).hazard is expected
+
+
+@pytest.mark.parametrize(("model_number", "expected"), [("ZK700", True), ("OV100", False)])
+def test_assigns_models_to_the_brand_before_their_label(is_recalled, model_number, expected):
+    description = (
+        "This recall involves Acme and Zenko brand ovens. "
+        "Acme models OV100 and OV200 and Zenko models ZK700 and ZK800 are affected."
+    )
+    assert is_recalled(description, model_number, "Zenko") is expected

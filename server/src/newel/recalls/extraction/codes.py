@@ -20,6 +20,7 @@ class Code:
     list_index: int
     """Shared by the codes of one comma-separated list."""
     preceding_words: list[str] = field(default_factory=list)
+    label_subject: list[str] = field(default_factory=list)
     is_first_after_label: bool = False
     is_range_bound: bool = False
 
@@ -92,6 +93,7 @@ def _create_code(text: str, gap: list[Token], previous: Code | None) -> Code:
             is_model_column_first=labels.is_model_first,
             list_index=list_index,
             preceding_words=_list_words(labels.remainder),
+            label_subject=[token.text for token in labels.subject],
             is_first_after_label=True,
         )
     return Code(

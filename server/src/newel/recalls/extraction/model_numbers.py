@@ -5,9 +5,10 @@ from collections.abc import Iterator
 from dataclasses import dataclass, field
 
 from newel.recalls.cpsc import Notice
+from newel.recalls.extraction.attribution import find_row_brands
 from newel.recalls.extraction.codes import Code, collect_codes
 from newel.recalls.extraction.labels import LABEL_KINDS
-from newel.recalls.extraction.names import find_firm_acronyms, find_names
+from newel.recalls.extraction.names import find_firm_acronyms
 from newel.recalls.extraction.patterns import apply_ranges, build_patterns, narrow_prefixes
 from newel.recalls.extraction.selection import select_model_codes
 from newel.recalls.extraction.tokens import Token, TokenKind, split_sentences, tokenize_sentence
@@ -20,7 +21,6 @@ _EXCLUDED_ENDING = re.compile(r'[Mm]odel\w*(?: numbers?)? end\w* (?:with|in) (?:
 _SUFFIX_NOTE = re.compile(
     r"model (?:number|no)[^.]{0,40}(?:followed by|prefix)|base model|model[^.]{0,80}suffix", re.I
 )
-_BRAND_COLUMN = re.compile(r"\b(?:Brand|BRAND)(?i:s?(?: names?)?:? model)")
 _NAMED_MODEL = re.compile(r"\b([A-Z][a-z]{3,})[®™]? ((?!19|20)\d{2,4})(?=,| and | [a-z]+s\b|$)")
 _MAX_EXCLUSION_LENGTH = 250
 _MIN_TABLE_CODE_COUNT = 4
@@ -50,8 +50,8 @@ def extract_model_patterns(notice: Notice) -> ModelPatterns:
             is_base_model = has_suffixes and not (code.text.isdigit() or code.text.isalpha())
             patterns = build_patterns(code, is_prefix=code.is_prefix or is_base_model)
             result.included.update(patterns)
-            if code.preceding_words and _BRAND_COLUMN.search(text):
-                row_brands = find_names(" ".join(code.preceding_words), notice)
+            if code.preceding_words or code.is_first_after_label:
+                row_brands = find_row_brands(code, text, notice)
             for brand in row_brands:
                 result.by_brand.setdefault(brand, set()).update(patterns)
     result.included = apply_ranges(narrow_prefixes(result.included), notice.description)
