@@ -18,9 +18,10 @@ def load_bundled_data_set() -> RecallDataSet:
     return read_data_set(BUNDLED_PATH)
 
 
-def compute_version(data_set: RecallDataSet) -> str:
-    """Return a digest that changes whenever a fact in `data_set` does."""
-    return hashlib.sha256(data_set.model_dump_json().encode()).hexdigest()[:16]
+@cache
+def get_bundled_version() -> str:
+    """Return a digest that changes whenever the bundled data does."""
+    return hashlib.sha256(BUNDLED_PATH.read_bytes()).hexdigest()[:16]
 
 
 def merge_recalls(existing: list[Recall], imported: list[Recall]) -> list[Recall]:

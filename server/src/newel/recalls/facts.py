@@ -43,3 +43,4 @@ class Recall(BaseModel, frozen=True):
 
 class RecallDataSet(BaseModel, frozen=True):
     recalls: list[Recall]
+    """Oldest first."""
