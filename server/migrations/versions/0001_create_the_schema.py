@@ -222,6 +222,15 @@ def upgrade() -> None:
         op.f("project_home_id_revision_index"), "project", ["home_id", "revision"], unique=False
     )
     op.create_table(
+        "recall_check",
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column("data_version", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["home.id"], name=op.f("recall_check_home_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("home_id", name=op.f("recall_check_pkey")),
+    )
+    op.create_table(
         "reminder",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("home_id", sa.Uuid(), nullable=False),
@@ -1358,6 +1367,7 @@ def downgrade() -> None:
     op.drop_table("room")
     op.drop_index(op.f("reminder_home_id_revision_index"), table_name="reminder")
     op.drop_table("reminder")
+    op.drop_table("recall_check")
     op.drop_index(op.f("project_home_id_revision_index"), table_name="project")
     op.drop_table("project")
     op.drop_index(op.f("professional_home_id_revision_index"), table_name="professional")
