@@ -1,6 +1,7 @@
 import { authStrings } from '@/features/auth';
 import { checklistStrings } from '@/features/checklist';
 import { checklistTransferStrings } from '@/features/checklist-transfer';
+import { dashboardStrings } from '@/features/dashboard';
 import { deliveriesStrings } from '@/features/deliveries';
 import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
@@ -13,6 +14,7 @@ export const featureStrings = {
   auth: authStrings,
   checklist: checklistStrings,
   checklistTransfer: checklistTransferStrings,
+  dashboard: dashboardStrings,
   deliveries: deliveriesStrings,
   forecast: forecastStrings,
   homes: homesStrings,

@@ -1,0 +1,50 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
+import House from 'lucide-react-native/icons/house';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HomeOverviewScreen } from '@/features/dashboard';
+import type { IconComponent } from '@/shared/ui';
+
+import { TabBar } from './TabBar';
+
+export const TAB_PATHS = {
+  Home: 'home',
+  Mailbox: 'mailbox',
+  Rooms: 'rooms',
+  Inspiration: 'inspiration',
+  Records: 'records',
+};
+
+type TabParamList = Record<keyof typeof TAB_PATHS, undefined>;
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(title: string, Glyph: IconComponent): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ color, size }) => <Glyph aria-hidden color={color} size={size} />,
+  };
+}
+
+export function MainTabs(
+  _props: StaticScreenProps<NavigatorScreenParams<TabParamList> | undefined>,
+): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={props => <TabBar {...props} />}
+    >
+      <Tabs.Screen
+        name="Home"
+        component={HomeOverviewScreen}
+        options={createTabOptions(t('tabs.home'), House)}
+      />
+    </Tabs.Navigator>
+  );
+}

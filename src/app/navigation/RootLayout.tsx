@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { useIsSignedIn } from '@/shared/sync';
+
+import { useIncomingLinks } from './useIncomingLinks';
+
+/** Runs the work that continues on every screen while a user is signed in. */
+function SignedInEffects(): null {
+  useIncomingLinks();
+  return null;
+}
+
+export function RootLayout({ children }: { children: ReactNode }): ReactNode {
+  const isSignedIn = useIsSignedIn();
+  return (
+    <>
+      {children}
+      {isSignedIn && <SignedInEffects />}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { default as dashboardStrings } from './locales/en.json';
+export { HomeOverviewScreen } from './screens/HomeOverviewScreen';

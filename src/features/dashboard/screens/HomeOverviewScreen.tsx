@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HomeGate, HomeSwitcherButton, useCreateHomePrompt } from '@/features/homes';
+import { useFormatters } from '@/shared/i18n/useFormatters';
+import { useToday } from '@/shared/ports';
+import { useActiveHome } from '@/shared/sync';
+import { Screen, TabHeader } from '@/shared/ui';
+
+import { OverviewBody } from '../components/OverviewBody';
+
+export function HomeOverviewScreen(): ReactNode {
+  const { t } = useTranslation('dashboard');
+  const format = useFormatters();
+  const today = useToday();
+  const home = useActiveHome();
+  useCreateHomePrompt();
+
+  return (
+    <Screen>
+      <TabHeader title={home?.name ?? t('untitled')} subtitle={format.longDate(today)}>
+        <HomeSwitcherButton />
+      </TabHeader>
+      <HomeGate>
+        <OverviewBody />
+      </HomeGate>
+    </Screen>
+  );
+}
