@@ -58,6 +58,7 @@ export { TabStrip } from './primitives/TabStrip';
 export { Text, type TextColor } from './primitives/Text';
 export { ActionSheet, type MenuAction } from './sheets/ActionSheet';
 export { DatePrompt } from './sheets/DatePrompt';
+export { FormSheet } from './sheets/FormSheet';
 export { MenuButton } from './sheets/MenuButton';
 export { NameSheet } from './sheets/NameSheet';
 export { OptionSheet } from './sheets/OptionSheet';
