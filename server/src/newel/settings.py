@@ -1,6 +1,8 @@
 """Configuration. Each field is read from the environment variable of the same name."""
 
-from pydantic import SecretStr
+from typing import TypeVar
+
+from pydantic import SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
 
@@ -30,3 +32,15 @@ class Settings(DatabaseSettings):
     android_package_name: str = "app.newel.mobile"
     # SHA-256 fingerprints of the signing certificates, as colon-separated hexadecimal.
     android_certificate_fingerprints: list[str] = []
+
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with a line for each invalid variable, without its value."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        lines = [f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
+        raise SystemExit("\n".join(["Invalid environment variables:", *lines])) from None

@@ -1,8 +1,12 @@
 """The arq worker."""
 
+import asyncio
+from contextlib import suppress
 from datetime import UTC
 
+import structlog
 from arq.worker import Worker
+from redis import RedisError
 
 from newel.auth import jobs as auth
 from newel.context import AppContext
@@ -14,7 +18,10 @@ from newel.push import jobs as push
 from newel.recalls import jobs as recalls
 from newel.users import jobs as users
 
+logger = structlog.get_logger()
+
 POLL_INTERVAL_SECONDS = 0.2
+RECONNECT_DELAY_SECONDS = 1
 
 _JOB_MODULES = (auth, files, mailbox, members, proposals, push, recalls, users)
 
@@ -34,3 +41,18 @@ def create_worker(context: AppContext, *, is_burst: bool = False) -> Worker:
         handle_signals=False,
         timezone=UTC,
     )
+
+
+async def run_worker(context: AppContext) -> None:
+    """Run jobs until cancelled, and start again whenever the connection to Redis is lost."""
+    while True:
+        worker = create_worker(context)
+        try:
+            await worker.async_run()
+        except (RedisError, OSError):
+            logger.warning("worker_connection_lost")
+        finally:
+            # Cancels the running jobs, which arq then queues again.
+            with suppress(RedisError, OSError):
+                await worker.close()
+        await asyncio.sleep(RECONNECT_DELAY_SECONDS)

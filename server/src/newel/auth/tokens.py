@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from newel.context import AppContext
 from newel.errors import UnauthorizedError
@@ -20,7 +22,7 @@ class TokenClaims:
 
 def encode_token(context: AppContext, claims: TokenClaims, expires_at: datetime) -> str:
     payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "exp": expires_at}
-    return jwt.encode(payload, context.settings.token_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, _load_key(context.settings.token_secret), ALGORITHM)
 
 
 def decode_token(context: AppContext, token: str) -> TokenClaims:
@@ -28,7 +30,7 @@ def decode_token(context: AppContext, token: str) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            context.settings.token_secret.get_secret_value(),
+            _load_key(context.settings.token_secret),
             [ALGORITHM],
             # PyJWT would compare `exp` with the system clock instead of the clock port.
             options={"require": ["sub", "sid", "exp"], "verify_exp": False},
@@ -38,3 +40,8 @@ def decode_token(context: AppContext, token: str) -> TokenClaims:
     if payload["exp"] <= context.ports.clock.get_time().timestamp():
         raise UnauthorizedError("invalid_token", "the bearer token has expired")
     return TokenClaims(UUID(payload["sub"]), UUID(payload["sid"]))
+
+
+@cache
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)

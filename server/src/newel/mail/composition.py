@@ -1,4 +1,4 @@
-"""Builds a message from the templates `<name>.txt` (whose first line is the subject) and `.html`."""
+"""Builds a message from `<name>.html` and `<name>.txt`, whose line 1 is the subject."""
 
 from email.message import EmailMessage
 from email.utils import format_datetime, make_msgid, parseaddr

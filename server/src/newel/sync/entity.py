@@ -46,7 +46,7 @@ class Entity:
     ) -> None:
         self.model = model
         self.table = get_table(model)
-        self.name = to_camel(self.table.name)
+        self.name = to_camel(str(self.table.name))
         self.rules = rules
 
         self.client_fields = get_declared_fields(fields)

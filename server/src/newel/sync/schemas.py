@@ -5,7 +5,15 @@ from operator import or_
 from typing import TYPE_CHECKING, Annotated, Any, Literal, Self
 from uuid import UUID
 
-from pydantic import BaseModel, Discriminator, Field, Tag, create_model, model_validator
+from pydantic import (
+    BaseModel,
+    Discriminator,
+    Field,
+    Tag,
+    create_model,
+    model_validator,
+    with_config,
+)
 from typing_extensions import TypeAliasType, TypedDict
 
 from newel.entities import ENTITIES, ENTITIES_BY_NAME
@@ -104,9 +112,9 @@ else:
         custom_error_message="entity and operation must name a supported change",
     )
     Change = TypeAliasType("Change", Annotated[reduce(or_, _change_types), _discriminator])
-    EntityRows = TypedDict(
-        "EntityRows", {entity.name: _build_row_list(entity) for entity in ENTITIES}, total=False
-    )
+    _row_lists = {entity.name: _build_row_list(entity) for entity in ENTITIES}
+    # Under the configuration that it would inherit from `ApiModel`, every key is required.
+    EntityRows = with_config(extra="forbid")(TypedDict("EntityRows", _row_lists, total=False))
 
 
 class Mutation(ApiModel):

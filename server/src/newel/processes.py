@@ -1,0 +1,71 @@
+"""The commands that start the production processes."""
+
+import asyncio
+import signal
+from collections.abc import Coroutine
+from contextlib import suppress
+from typing import Annotated, Any
+
+import typer
+import uvicorn
+
+from newel.migration import migrate_database
+from newel.production import ProductionSettings, open_production_context
+from newel.settings import DatabaseSettings, load_settings
+from newel.worker import run_worker
+
+# The handshake is the only message that a device sends.
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+commands = typer.Typer()
+
+
+@commands.command("migrate")
+def migrate() -> None:
+    """Upgrade the database at DATABASE_URL to the latest schema."""
+    migrate_database(load_settings(DatabaseSettings).database_url)
+
+
+@commands.command("serve-api")
+def serve_api(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="The number of processes.")] = 1,
+) -> None:
+    """Serve the HTTP and WebSocket API."""
+    load_settings(ProductionSettings)
+    uvicorn.run(
+        "newel.production:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=None,
+        access_log=False,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+    )
+
+
+@commands.command("serve-worker")
+def serve_worker() -> None:
+    """Run background and cron jobs."""
+    _run_until_signal(_serve_worker(load_settings(ProductionSettings)))
+
+
+async def _serve_worker(settings: ProductionSettings) -> None:
+    async with open_production_context(settings) as context:
+        await run_worker(context)
+
+
+def _run_until_signal(coroutine: Coroutine[Any, Any, None]) -> None:
+    """Run `coroutine`, and cancel it on SIGINT or SIGTERM so that its cleanup runs."""
+
+    async def run() -> None:
+        task = asyncio.create_task(coroutine)
+        for signal_number in (signal.SIGINT, signal.SIGTERM):
+            asyncio.get_running_loop().add_signal_handler(signal_number, task.cancel)
+        with suppress(asyncio.CancelledError):
+            await task
+
+    asyncio.run(run())
