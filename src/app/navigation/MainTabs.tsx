@@ -4,10 +4,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
+import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeOverviewScreen } from '@/features/dashboard';
+import { RoomsScreen } from '@/features/rooms';
 import type { IconComponent } from '@/shared/ui';
 
 import { TabBar } from './TabBar';
@@ -44,6 +46,11 @@ export function MainTabs(
         name="Home"
         component={HomeOverviewScreen}
         options={createTabOptions(t('tabs.home'), House)}
+      />
+      <Tabs.Screen
+        name="Rooms"
+        component={RoomsScreen}
+        options={createTabOptions(t('tabs.rooms'), Ruler)}
       />
     </Tabs.Navigator>
   );

@@ -1,19 +1,35 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ScrollBody } from '@/shared/ui';
+import { DeliveriesSection } from '@/features/deliveries';
+import { ForecastBanners, OrderNextSection } from '@/features/forecast';
+import { PastProjectsSection, ProjectTile } from '@/features/projects';
+import { ScrollBody } from '@/shared/ui';
 
-import { KitchenIllustration } from './KitchenIllustration';
+import { useOverview } from '../hooks/useOverview';
+import { NoProjectState } from './NoProjectState';
+import { ShortcutsButton } from './ShortcutsButton';
 
 export function OverviewBody(): ReactNode {
-  const { t } = useTranslation('dashboard');
+  const { openProjects, hasPastProjects, canEdit, refresh } = useOverview();
+  const hasOpenProjects = openProjects.length > 0;
+  const hasShortcuts = hasOpenProjects && canEdit;
+
   return (
-    <ScrollBody>
-      <EmptyState
-        illustration={<KitchenIllustration />}
-        title={t('firstProject.title')}
-        message={t('firstProject.message')}
-      />
-    </ScrollBody>
+    <>
+      <ScrollBody hasFloatingButton={hasShortcuts} onRefresh={refresh}>
+        <ForecastBanners />
+        {openProjects.map(project => (
+          <ProjectTile key={project.id} project={project} />
+        ))}
+        {hasOpenProjects ? (
+          <OrderNextSection />
+        ) : (
+          <NoProjectState hasPastProjects={hasPastProjects} />
+        )}
+        <DeliveriesSection />
+        <PastProjectsSection />
+      </ScrollBody>
+      {hasShortcuts && <ShortcutsButton />}
+    </>
   );
 }

@@ -1,0 +1,47 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import {
+  ItemDetailsSection,
+  ItemHeading,
+  ItemOrderSection,
+  ItemProductSection,
+  ItemStatusStepper,
+  ItemTip,
+  useItemMenuActions,
+} from '@/features/checklist';
+import { ItemDeliverySection } from '@/features/deliveries';
+import { ItemDelayBanner } from '@/features/forecast';
+import { ItemCalculationSection } from '@/features/rooms';
+import { useRow } from '@/shared/sync';
+import { MenuButton, MissingRowScreen, Screen, ScrollBody, StackHeader } from '@/shared/ui';
+
+import { NextStepFooter } from '../components/NextStepFooter';
+
+export function ItemDetailScreen({ route }: StaticScreenProps<{ itemId: string }>): ReactNode {
+  const { itemId } = route.params;
+  const navigation = useNavigation();
+  const item = useRow('item', itemId);
+  const menuActions = useItemMenuActions(itemId, navigation.goBack);
+  if (!item) return <MissingRowScreen />;
+
+  return (
+    <Screen>
+      <StackHeader>
+        <MenuButton title={item.name} actions={menuActions} />
+      </StackHeader>
+      <ScrollBody>
+        <ItemHeading itemId={itemId} />
+        <ItemStatusStepper itemId={itemId} />
+        <ItemDelayBanner item={item} />
+        <ItemTip itemId={itemId} />
+        <ItemOrderSection itemId={itemId} />
+        <ItemDeliverySection item={item} />
+        <ItemDetailsSection itemId={itemId} />
+        <ItemCalculationSection itemId={itemId} />
+        <ItemProductSection itemId={itemId} />
+      </ScrollBody>
+      <NextStepFooter item={item} />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useChecklistTransferActions } from '@/features/checklist-transfer';
+import type { Project } from '@/shared/domain/entities';
+import { useRow } from '@/shared/sync';
+import type { Choice, MenuAction } from '@/shared/ui';
+
+import { PROJECT_TAB_NAMES, type ProjectTabName } from '../components/projectTabs';
+
+export interface ProjectRouteParams {
+  projectId: string;
+  tab?: ProjectTabName;
+}
+
+interface ProjectWorkspace {
+  project: Project | undefined;
+  tabs: Choice<ProjectTabName>[];
+  selectedTab: ProjectTabName;
+  selectTab: (tab: ProjectTabName) => void;
+  menuActions: MenuAction[];
+}
+
+export function useProjectWorkspace({ projectId, tab }: ProjectRouteParams): ProjectWorkspace {
+  const { t } = useTranslation('projectWorkspace');
+  const navigation = useNavigation();
+  const transferActions = useChecklistTransferActions(projectId);
+
+  return {
+    project: useRow('project', projectId),
+    tabs: PROJECT_TAB_NAMES.map(name => ({ value: name, label: t(`tabs.${name}`) })),
+    // `tab` can come from a link, so it may name no tab.
+    selectedTab: PROJECT_TAB_NAMES.find(name => name === tab) ?? 'schedule',
+    selectTab: name => navigation.dispatch(CommonActions.setParams({ tab: name })),
+    menuActions: transferActions,
+  };
+}

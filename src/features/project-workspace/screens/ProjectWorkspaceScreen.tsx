@@ -1,0 +1,31 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProjectMenuButton } from '@/features/projects';
+import { MissingRowScreen, Screen, StackHeader, TabStrip } from '@/shared/ui';
+
+import { PROJECT_TABS } from '../components/projectTabs';
+import { useProjectWorkspace, type ProjectRouteParams } from '../hooks/useProjectWorkspace';
+
+export function ProjectWorkspaceScreen({
+  route,
+}: StaticScreenProps<ProjectRouteParams>): ReactNode {
+  const { t } = useTranslation('projectWorkspace');
+  const { project, tabs, selectedTab, selectTab, menuActions } = useProjectWorkspace(route.params);
+  if (!project) return <MissingRowScreen />;
+
+  const TabContent = PROJECT_TABS[selectedTab];
+  return (
+    <Screen>
+      <StackHeader title={project.name}>
+        <ProjectMenuButton project={project} actions={menuActions} />
+      </StackHeader>
+      <TabStrip label={t('tabsLabel')} options={tabs} value={selectedTab} onChange={selectTab} />
+      <View className="flex-1">
+        <TabContent key={project.id} projectId={project.id} />
+      </View>
+    </Screen>
+  );
+}
