@@ -5,6 +5,8 @@ import { dashboardStrings } from '@/features/dashboard';
 import { deliveriesStrings } from '@/features/deliveries';
 import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
+import { itemDetailStrings } from '@/features/item-detail';
+import { projectWorkspaceStrings } from '@/features/project-workspace';
 import { roomsStrings } from '@/features/rooms';
 import { scheduleStrings } from '@/features/schedule';
 import { templatesStrings } from '@/features/templates';
@@ -18,6 +20,8 @@ export const featureStrings = {
   deliveries: deliveriesStrings,
   forecast: forecastStrings,
   homes: homesStrings,
+  itemDetail: itemDetailStrings,
+  projectWorkspace: projectWorkspaceStrings,
   rooms: roomsStrings,
   schedule: scheduleStrings,
   templates: templatesStrings,

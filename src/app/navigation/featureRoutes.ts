@@ -3,6 +3,8 @@ import { checklistTransferRoutes } from '@/features/checklist-transfer';
 import { deliveriesRoutes } from '@/features/deliveries';
 import { forecastRoutes } from '@/features/forecast';
 import { homesRoutes } from '@/features/homes';
+import { itemDetailRoutes } from '@/features/item-detail';
+import { projectWorkspaceRoutes } from '@/features/project-workspace';
 import { roomsRoutes } from '@/features/rooms';
 
 /** The stack screens of each feature. */
@@ -12,5 +14,7 @@ export const featureRoutes = {
   ...deliveriesRoutes,
   ...forecastRoutes,
   ...homesRoutes,
+  ...itemDetailRoutes,
+  ...projectWorkspaceRoutes,
   ...roomsRoutes,
 };
