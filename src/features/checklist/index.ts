@@ -9,7 +9,6 @@ export { ItemOrderSection } from './components/detail/ItemOrderSection';
 export { ItemProductSection } from './components/detail/ItemProductSection';
 export { ItemStatusStepper } from './components/detail/ItemStatusStepper';
 export { ItemTip } from './components/detail/ItemTip';
-export { FormSheet } from './components/editors/FormSheet';
 export { PaintColorRow } from './components/editors/PaintColorRow';
 export { PaintColorSheet } from './components/editors/PaintColorSheet';
 export { ProductIdentityRows } from './components/editors/ProductIdentityRows';

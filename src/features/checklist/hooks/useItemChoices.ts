@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSortedRooms } from '@/features/rooms';
 import { useSchedule } from '@/features/schedule';
 import type { Item } from '@/shared/domain/entities';
 import { useFormatters } from '@/shared/i18n/useFormatters';
-import { useRows } from '@/shared/sync';
 import type { Choice } from '@/shared/ui';
 
 import { CATEGORY_ICONS } from '../components/itemAppearance';
@@ -34,8 +34,6 @@ export function usePhaseChoices(projectId: string): Choice<string | null>[] {
 
 export function useRoomChoices(): Choice<string | null>[] {
   const { t } = useTranslation('checklist');
-  const choices = useRows('room')
-    .map(room => ({ value: room.id, label: room.name }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+  const choices = useSortedRooms().map(room => ({ value: room.id, label: room.name }));
   return [...choices, { value: null, label: t('noRoom') }];
 }

@@ -9,6 +9,7 @@ import {
   Chip,
   ChipGroup,
   type FieldProps,
+  FormSheet,
   Section,
   TextField,
   useFormField,
@@ -21,7 +22,6 @@ import {
   type PaintValues,
   toPaintValues,
 } from '../../domain/paintColor';
-import { FormSheet } from './FormSheet';
 import { SwatchPicker } from './SwatchPicker';
 
 const SHEEN_KEYS = ['flat', 'matte', 'eggshell', 'satin', 'semiGloss', 'gloss'] as const;

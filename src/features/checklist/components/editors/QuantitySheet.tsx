@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormField } from '@/shared/ui';
+import { FormSheet, useFormField } from '@/shared/ui';
 
 import {
   createQuantitySchema,
@@ -11,7 +11,6 @@ import {
   type QuantityValues,
 } from '../../domain/itemFormSchemas';
 import type { ItemEditor } from '../../hooks/useItemEditor';
-import { FormSheet } from './FormSheet';
 import { QuantityInputs } from './QuantityInputs';
 
 interface QuantitySheetProps {

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SelectField, TextField, useFormField } from '@/shared/ui';
+import { FormSheet, SelectField, TextField, useFormField } from '@/shared/ui';
 
 import { listCarrierNames } from '../../domain/carriers';
 import type { ItemEditor } from '../../hooks/useItemEditor';
-import { FormSheet } from './FormSheet';
 
 interface TrackingSheetProps {
   editor: ItemEditor;
