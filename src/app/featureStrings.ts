@@ -7,6 +7,7 @@ import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
 import { itemDetailStrings } from '@/features/item-detail';
 import { projectWorkspaceStrings } from '@/features/project-workspace';
+import { projectsStrings } from '@/features/projects';
 import { roomsStrings } from '@/features/rooms';
 import { scheduleStrings } from '@/features/schedule';
 import { templatesStrings } from '@/features/templates';
@@ -22,6 +23,7 @@ export const featureStrings = {
   homes: homesStrings,
   itemDetail: itemDetailStrings,
   projectWorkspace: projectWorkspaceStrings,
+  projects: projectsStrings,
   rooms: roomsStrings,
   schedule: scheduleStrings,
   templates: templatesStrings,

@@ -5,6 +5,7 @@ import { forecastRoutes } from '@/features/forecast';
 import { homesRoutes } from '@/features/homes';
 import { itemDetailRoutes } from '@/features/item-detail';
 import { projectWorkspaceRoutes } from '@/features/project-workspace';
+import { projectsRoutes } from '@/features/projects';
 import { roomsRoutes } from '@/features/rooms';
 
 /** The stack screens of each feature. */
@@ -16,5 +17,6 @@ export const featureRoutes = {
   ...homesRoutes,
   ...itemDetailRoutes,
   ...projectWorkspaceRoutes,
+  ...projectsRoutes,
   ...roomsRoutes,
 };
