@@ -73,9 +73,9 @@ export class SyncEngine {
     return this.scheduler.runRoundNow();
   }
 
-  /** Pulls the home unless the replica already has `revision`. */
+  /** Pulls the home unless the replica is already at `revision`. */
   notifyHomeChanged(homeId: string, revision: number): void {
-    if (revision > (this.data.getHome(homeId).replica.cursor?.revision ?? -1)) {
+    if (revision !== this.data.getHome(homeId).replica.cursor?.revision) {
       this.round.markHomeStale(homeId);
       this.scheduler.requestRound();
     }

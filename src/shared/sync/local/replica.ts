@@ -68,11 +68,16 @@ export class Replica {
     });
   }
 
-  /** Removes every row that `snapshotRows` does not contain. */
+  /**
+   * Removes every row that `snapshotRows` does not contain, or contains at an older revision, which
+   * happens after the server's database was restored from a backup.
+   */
   retainRows(snapshotRows: readonly EntityRow[]): Promise<void> {
     return this.enqueue(async () => {
-      const retainedIds = new Set(snapshotRows.map(({ row }) => row.id));
-      const removedIds = [...this.rowsById.keys()].filter(id => !retainedIds.has(id));
+      const revisionsById = new Map(snapshotRows.map(({ row }) => [row.id, row.revision]));
+      const removedIds = [...this.rowsById.values()]
+        .filter(({ row }) => row.revision > (revisionsById.get(row.id) ?? -1))
+        .map(({ row }) => row.id);
       await removeKeys(
         this.store,
         removedIds.map(id => this.getKey(id)),

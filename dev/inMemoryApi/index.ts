@@ -1,0 +1,3 @@
+export { InMemoryApi } from './inMemoryApi';
+export { HttpError, type ApiRequest } from './routeTypes';
+export { createInMemoryTransport, type RequestInterceptor } from './transport';
