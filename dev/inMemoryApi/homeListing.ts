@@ -17,13 +17,19 @@ export function buildCapabilities(role: Role, plan: Plan): Capabilities {
     canStoreRecords: hasPaidFeatures,
     canReceiveRecalls: hasPaidFeatures,
     canContribute: !isHomeowner && isPaid,
-    templateKeys: isPaid ? ['kitchen', 'bathroom', 'basement', 'multiroom'] : ['kitchen', 'bathroom'],
+    templateKeys: isPaid
+      ? ['kitchen', 'bathroom', 'basement', 'multiroom']
+      : ['kitchen', 'bathroom'],
     maxOpenProjects: isPaid ? null : 1,
     readOnlyProjectIds: [],
   };
 }
 
-export function buildListing(home: StoredHome, role: Role, capabilities: Capabilities): HomeListing {
+export function buildListing(
+  home: StoredHome,
+  role: Role,
+  capabilities: Capabilities,
+): HomeListing {
   const { id, name, units, currency } = home.rowsById.get(home.id)?.row as Home;
   const { accessVersion } = home;
   return { id, name, units, currency, role, accessVersion, capabilities, closesAt: null };

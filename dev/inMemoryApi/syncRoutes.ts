@@ -5,7 +5,13 @@ import type { EntityRow, StampedChange } from '@/shared/sync/local/records';
 import { HttpError, type StoredHome } from './routeTypes';
 import { checkChange, checkProjectLimit } from './validation';
 
-const CONTRACTOR_ENTITIES: readonly EntityName[] = ['home', 'project', 'phase', 'task', 'dateProposal'];
+const CONTRACTOR_ENTITIES: readonly EntityName[] = [
+  'home',
+  'project',
+  'phase',
+  'task',
+  'dateProposal',
+];
 
 export interface PushedMutation {
   id: string;

@@ -41,7 +41,8 @@ function createAdapter(api: InMemoryApi, intercept: RequestInterceptor): AxiosAd
 /** Relays every notice, whichever user it concerns. */
 function openSocket(api: InMemoryApi): LiveSocket {
   let unsubscribe: Unsubscribe | undefined;
-  const deliver = (notice: object): void => socket.onmessage?.({ data: JSON.stringify(notice) });
+  const deliver = (notice: object): void =>
+    socket.onmessage?.({ data: JSON.stringify(notice) } as WebSocketMessageEvent);
   const socket: LiveSocket = {
     onopen: null,
     onmessage: null,

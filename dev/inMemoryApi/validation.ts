@@ -31,7 +31,7 @@ export function checkChange(
   }
   const capability = REQUIRED_CAPABILITIES[entity];
   if (capability && !capabilities[capability]) {
-    throw new HttpError(402, 'plan_required');
+    throw new HttpError(402, `${entity === 'expense' ? 'budget' : 'records'}_locked`);
   }
 }
 

@@ -2,7 +2,7 @@ import type { components } from '../api/generated/schema';
 
 type Schemas = components['schemas'];
 
-type RowsByEntity = Schemas['EntityRows'];
+type RowsByEntity = Required<Schemas['EntityRows']>;
 
 export type EntityName = keyof RowsByEntity;
 

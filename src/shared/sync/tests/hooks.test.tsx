@@ -2,7 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { deleteRow, updateRow } from '@/shared/domain/changes';
 
-import { buildRow, renderHookWithHome, renderWithHome, TEST_HOME_ID, TEST_USER_ID } from '../../../../dev/testing';
+import {
+  buildRow,
+  renderHookWithHome,
+  renderWithHome,
+  TEST_HOME_ID,
+  TEST_USER_ID,
+} from '../../../../dev/testing';
 import { useActiveHome, useCommit, useRow, useRowSyncState } from '..';
 
 const kitchen = buildRow('room', { name: 'Kitchen' });
