@@ -8,10 +8,10 @@ import type { Choice, MenuAction } from '@/shared/ui';
 
 import { PROJECT_TAB_NAMES, type ProjectTabName } from '../components/projectTabs';
 
-export interface ProjectRouteParams {
+export type ProjectRouteParams = {
   projectId: string;
   tab?: ProjectTabName;
-}
+};
 
 interface ProjectWorkspace {
   project: Project | undefined;
