@@ -12,9 +12,9 @@ async def check_home_recalls(job_context: JobContext, home_id: UUID) -> None:
         await service.check_home(transaction, home_id)
 
 
-async def enqueue_recall_checks(job_context: JobContext) -> None:
+async def enqueue_recall_checks(ctx: JobContext) -> None:
     """Catch up on what no edit announces: new data, an upgrade, or a job that Redis lost."""
-    context = get_app_context(job_context)
+    context = get_app_context(ctx)
     async with open_transaction(context) as transaction:
         home_ids = await service.list_unchecked_home_ids(transaction)
     for home_id in home_ids:
