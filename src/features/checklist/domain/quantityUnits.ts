@@ -14,7 +14,9 @@ const COUNTABLE_UNITS = [
   ['tube', 'tubes'],
 ] as const;
 
-const SINGULAR_BY_UNIT = new Map<string, string>(
+type CountableUnit = (typeof COUNTABLE_UNITS)[number][0];
+
+const SINGULAR_BY_UNIT = new Map<string, CountableUnit>(
   COUNTABLE_UNITS.flatMap(([singular, plural]) => [
     [singular, singular],
     [plural, singular],
@@ -27,6 +29,6 @@ export const SUGGESTED_UNITS: Record<Home['units'], readonly string[]> = {
 };
 
 /** Returns the singular form of a unit that has plural strings, and undefined for any other. */
-export function findCountableUnit(unit: string): string | undefined {
+export function findCountableUnit(unit: string): CountableUnit | undefined {
   return SINGULAR_BY_UNIT.get(unit.toLowerCase());
 }
