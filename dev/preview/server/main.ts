@@ -62,7 +62,7 @@ async function startPreviewServer(): Promise<void> {
     const isPageLoad = request.headers.accept?.includes('text/html');
     const resource = RESOURCES[pathname] ?? (isPageLoad ? RESOURCES['/app'] : undefined);
     if (resource === undefined) {
-      metro.middleware(request, response, error => response.writeHead(error ? 500 : 404).end());
+      metro.middleware(request, response, (error?: Error) => response.writeHead(error ? 500 : 404).end());
     } else {
       void sendResource(resource, response);
     }
