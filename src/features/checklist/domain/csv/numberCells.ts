@@ -1,5 +1,6 @@
 import { MAX_AMOUNT } from '@/shared/domain/money';
 
+import { MAX_LEAD_TIME_DAYS, MAX_QUANTITY } from '../itemFormSchemas';
 import { CsvCellError, type CsvColumn } from './csvTypes';
 import { findUnit } from './keywords';
 import {
@@ -9,8 +10,6 @@ import {
   splitNumberCell,
 } from './numberText';
 
-const MAX_QUANTITY = 1_000_000_000;
-const MAX_LEAD_TIME_DAYS = 365;
 const DAYS_PER_WEEK = 7;
 
 const CURRENCY_PATTERN =

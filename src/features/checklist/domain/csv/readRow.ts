@@ -2,6 +2,7 @@ import type { Item } from '@/shared/domain/entities';
 import { MAX_NAME_LENGTH } from '@/shared/domain/limits';
 import { roundToCurrency, toMilliunits } from '@/shared/domain/money';
 
+import { DEFAULT_UNIT } from '../quantityUnits';
 import {
   type ChecklistCsvError,
   type ChecklistCsvRow,
@@ -18,7 +19,6 @@ import type { CsvTable } from './readTable';
 import type { CsvRecord } from './splitRecords';
 
 const DEFAULT_QUANTITY = { quantity: 1, unit: '' };
-const DEFAULT_UNIT = 'each';
 const TOTAL_PATTERN = /^(?:(?:grand|sub|project|estimated)[ -]?)?(?:totals?|sum)(?: cost)?:?$/i;
 
 export interface RowContext {
