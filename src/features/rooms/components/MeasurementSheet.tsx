@@ -1,3 +1,4 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +7,11 @@ import { roundTo } from '@/shared/domain/decimal';
 import type { Room } from '@/shared/domain/entities';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import {
-  Button,
+  Banner,
   Chip,
   ChipGroup,
+  FormSheet,
   NumberField,
-  Sheet,
-  Text,
   TextField,
   useFormField,
 } from '@/shared/ui';
@@ -26,42 +26,32 @@ interface MeasurementSheetProps {
   /** Without it, the sheet also asks for a name and creates a room. */
   room?: Room;
   focusedField?: keyof RoomDimensions;
-  onSaved?: (roomId: string) => void;
+  onCreated?: (roomId: string) => void;
   onClose: () => void;
 }
 
 export function MeasurementSheet({
   room,
   focusedField,
-  onSaved,
+  onCreated,
   onClose,
 }: MeasurementSheetProps): ReactNode {
   const { t } = useTranslation('rooms');
   const { units } = useFormatters();
-  const form = useMeasurementForm(room, roomId => {
-    onClose();
-    onSaved?.(roomId);
-  });
+  const { form, affectedItemCount, saveRoom } = useMeasurementForm(room, onCreated);
   const nameField = useFormField(form.control, 'name');
   const openingsField = useFormField(form.control, 'openings');
   const addOpening = (area: number): void =>
     openingsField.onChange(roundTo((openingsField.value ?? 0) + area, ENTRY_DECIMAL_COUNT));
 
   return (
-    <Sheet
+    <FormSheet
       title={t(room ? 'form.editTitle' : 'form.createTitle')}
+      saveLabel={t('form.save')}
+      form={form}
+      isNew={!room}
+      onSave={saveRoom}
       onClose={onClose}
-      hasUnsavedInput={form.isDirty}
-      footer={
-        <>
-          {form.affectedItemCount > 0 && (
-            <Text variant="secondary" aria-live="polite" className="text-center">
-              {t('form.effect', { count: form.affectedItemCount })}
-            </Text>
-          )}
-          <Button label={t('form.save')} isBusy={form.isSubmitting} onPress={form.submit} />
-        </>
-      }
     >
       {!room && (
         <TextField
@@ -86,7 +76,6 @@ export function MeasurementSheet({
         suffix={AREA_UNITS[units]}
         decimalCount={ENTRY_DECIMAL_COUNT}
         autoFocus={focusedField === 'openingsSqFt'}
-        onSubmit={form.submit}
         {...openingsField}
       />
       <ChipGroup>
@@ -99,6 +88,13 @@ export function MeasurementSheet({
           />
         ))}
       </ChipGroup>
-    </Sheet>
+      {affectedItemCount > 0 && (
+        <Banner
+          tone="info"
+          icon={ListChecks}
+          title={t('form.effect', { count: affectedItemCount })}
+        />
+      )}
+    </FormSheet>
   );
 }

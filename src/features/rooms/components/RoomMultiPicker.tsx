@@ -46,7 +46,7 @@ export function RoomMultiPicker({ selectedIds, onChange }: RoomMultiPickerProps)
       ))}
       <Chip icon={Plus} label={t('picker.add')} onPress={creationSheet.open} />
       {creationSheet.isOpen && (
-        <MeasurementSheet onSaved={toggleRoom} onClose={creationSheet.close} />
+        <MeasurementSheet onCreated={toggleRoom} onClose={creationSheet.close} />
       )}
     </ChipGroup>
   );

@@ -26,7 +26,7 @@ export function RoomPickerSheet({
   const rooms = useSortedRooms();
   const creationSheet = useDisclosure();
   if (creationSheet.isOpen) {
-    return <MeasurementSheet onSaved={onSelect} onClose={onClose} />;
+    return <MeasurementSheet onCreated={onSelect} onClose={onClose} />;
   }
 
   const roomOptions = rooms.map((room): Choice<string | null> => {

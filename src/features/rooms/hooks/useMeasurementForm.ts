@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { type Control, useForm, useWatch } from 'react-hook-form';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { updateRow } from '@/shared/domain/changes';
@@ -22,18 +22,16 @@ import { UNMEASURED_ROOM } from '../domain/roomAreas';
 import { useCalculatedItems } from './useCalculatedItems';
 
 interface MeasurementForm {
-  control: Control<MeasurementEntries>;
-  isDirty: boolean;
-  isSubmitting: boolean;
+  form: UseFormReturn<MeasurementEntries>;
   /** How many checklist quantities saving would rewrite. */
   affectedItemCount: number;
-  submit: () => void;
+  saveRoom: (entries: MeasurementEntries) => Promise<boolean>;
 }
 
 /** Edits `room`, or creates one when it is undefined. */
 export function useMeasurementForm(
   room: Room | undefined,
-  onSaved: (roomId: string) => void,
+  onCreated?: (roomId: string) => void,
 ): MeasurementForm {
   const { t } = useTranslation('rooms');
   const format = useFormatters();
@@ -49,39 +47,30 @@ export function useMeasurementForm(
     lengthOutOfRange: t('form.lengthOutOfRange', { maximum: format.length(MAX_DIMENSION_FT) }),
     openingsTooLarge: t('form.openingsTooLarge'),
   });
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     defaultValues: initialEntries,
     resolver: zodResolver(schema),
   });
 
   const edits = useWatch({
-    control,
+    control: form.control,
     compute: (entries: MeasurementEntries) => getEditedDimensions(initialEntries, entries, units),
   });
   const linkedItems = items.filter(item => item.roomId === room?.id);
   const itemChanges = room ? buildRecalculation({ ...room, ...edits }, linkedItems, units) : [];
 
-  const saveRoom = (roomId: string, name: string): Promise<boolean> | boolean => {
-    if (!room) {
-      return commit(buildRoomCreation(roomId, name, edits));
+  const saveRoom = async ({ name }: MeasurementEntries): Promise<boolean> => {
+    if (room) {
+      const undoMessage = t('form.saved', { count: itemChanges.length });
+      return commit([updateRow('room', room.id, edits), ...itemChanges], { undoMessage });
     }
-    if (Object.keys(edits).length === 0) {
-      return true;
+    const roomId = createId();
+    const isStored = await commit(buildRoomCreation(roomId, name, edits));
+    if (isStored) {
+      onCreated?.(roomId);
     }
-    const undoMessage = t('form.saved', { count: itemChanges.length });
-    return commit([updateRow('room', roomId, edits), ...itemChanges], { undoMessage });
+    return isStored;
   };
 
-  return {
-    control,
-    isDirty: formState.isDirty,
-    isSubmitting: formState.isSubmitting,
-    affectedItemCount: formState.isDirty ? itemChanges.length : 0,
-    submit: handleSubmit(async ({ name }) => {
-      const roomId = room?.id ?? createId();
-      if (await saveRoom(roomId, name)) {
-        onSaved(roomId);
-      }
-    }),
-  };
+  return { form, affectedItemCount: form.formState.isDirty ? itemChanges.length : 0, saveRoom };
 }

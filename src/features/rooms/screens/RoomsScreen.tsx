@@ -41,7 +41,7 @@ export function RoomsScreen(): ReactNode {
       </ScrollBody>
       {hasRooms && canEdit && <FloatingButton label={t('list.add')} onPress={creationSheet.open} />}
       {creationSheet.isOpen && (
-        <MeasurementSheet onSaved={openRoom} onClose={creationSheet.close} />
+        <MeasurementSheet onCreated={openRoom} onClose={creationSheet.close} />
       )}
     </Screen>
   );
