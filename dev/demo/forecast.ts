@@ -1,5 +1,4 @@
-import { readSchedule } from '@/features/schedule/domain/projectSchedule';
-import { findPhase } from '@/features/schedule/domain/schedule';
+import { findPhase, readSchedule } from '@/features/schedule';
 import { addDays } from '@/shared/domain/calendarDate';
 import { updateRow, type Change } from '@/shared/domain/changes';
 

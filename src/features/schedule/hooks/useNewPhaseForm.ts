@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -20,18 +20,16 @@ interface NewPhaseValues {
 }
 
 interface NewPhaseForm {
-  control: Control<NewPhaseValues>;
-  isDirty: boolean;
-  isSubmitting: boolean;
+  form: UseFormReturn<NewPhaseValues>;
   effectText: string;
-  submit: () => void;
+  savePhase: (values: NewPhaseValues) => Promise<boolean>;
 }
 
-export function useNewPhaseForm(editor: ScheduleEditor, onSaved: () => void): NewPhaseForm {
+export function useNewPhaseForm(editor: ScheduleEditor): NewPhaseForm {
   const { t } = useTranslation(['schedule', 'common']);
   const { schedule } = editor;
   const [id] = useState(createId);
-  const { control, formState, handleSubmit, watch } = useForm<NewPhaseValues>({
+  const form = useForm<NewPhaseValues>({
     defaultValues: { name: '', durationDays: DEFAULT_DURATION_DAYS, index: schedule.phases.length },
     resolver: zodResolver(
       z.object({
@@ -55,13 +53,9 @@ export function useNewPhaseForm(editor: ScheduleEditor, onSaved: () => void): Ne
       : schedule;
 
   return {
-    control,
-    isDirty: formState.isDirty,
-    isSubmitting: formState.isSubmitting,
-    effectText: editor.describeEdit(addPhase(watch())),
-    submit: handleSubmit(async values => {
-      const undoMessage = t('toast.added', { name: values.name });
-      if (await editor.saveEdit(addPhase(values), { undoMessage })) onSaved();
-    }),
+    form,
+    effectText: editor.describeEdit(addPhase(form.watch())),
+    savePhase: values =>
+      editor.saveEdit(addPhase(values), { undoMessage: t('toast.added', { name: values.name }) }),
   };
 }

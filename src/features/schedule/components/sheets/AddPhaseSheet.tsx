@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, NumberField, SelectField, Sheet, TextField, useFormField } from '@/shared/ui';
+import { FormSheet, NumberField, SelectField, TextField, useFormField } from '@/shared/ui';
 
 import { useNewPhaseForm } from '../../hooks/useNewPhaseForm';
 import { usePositionChoices } from '../../hooks/usePositionChoices';
@@ -15,18 +15,20 @@ interface AddPhaseSheetProps {
 
 export function AddPhaseSheet({ editor, onClose }: AddPhaseSheetProps): ReactNode {
   const { t } = useTranslation(['schedule', 'common']);
-  const form = useNewPhaseForm(editor, onClose);
+  const { form, effectText, savePhase } = useNewPhaseForm(editor);
   const positions = usePositionChoices(editor.schedule.phases);
   const nameField = useFormField(form.control, 'name');
   const durationField = useFormField(form.control, 'durationDays');
   const indexField = useFormField(form.control, 'index');
 
   return (
-    <Sheet
+    <FormSheet
+      isNew
       title={t('add.title')}
+      saveLabel={t('common:add')}
+      form={form}
+      onSave={savePhase}
       onClose={onClose}
-      hasUnsavedInput={form.isDirty}
-      footer={<Button label={t('common:add')} isBusy={form.isSubmitting} onPress={form.submit} />}
     >
       <TextField
         label={t('common:name')}
@@ -41,7 +43,7 @@ export function AddPhaseSheet({ editor, onClose }: AddPhaseSheetProps): ReactNod
         {...durationField}
       />
       <SelectField label={t('position.label')} options={positions} {...indexField} />
-      <EffectNote text={form.effectText} />
-    </Sheet>
+      <EffectNote text={effectText} />
+    </FormSheet>
   );
 }
