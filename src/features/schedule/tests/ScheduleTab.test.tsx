@@ -3,8 +3,7 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import type { Phase, Project } from '@/shared/domain/entities';
 
 import { createFakeServices } from '../../../../dev/fakeServices';
-import { renderWithHome } from '../../../../dev/testing/renderWithHome';
-import { buildRow } from '../../../../dev/testing/rows';
+import { buildRow, renderWithHome } from '../../../../dev/testing';
 import { ScheduleTab } from '../components/ScheduleTab';
 
 const PHASE_NAMES = ['Demolition', 'Flooring', 'Cabinets'];
