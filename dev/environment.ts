@@ -6,7 +6,7 @@ const DEFAULTS = {
   PREVIEW_PORT: '8080',
   API_PORT: '8000',
   SMTP_PORT: '2525',
-  MAIL_SINK_PORT: '1025',
+  MAIL_SINK_PORT: '2526',
   DATABASE_URL: 'postgresql://localhost/newel_dev',
   REDIS_URL: 'redis://localhost:6379/0',
 };

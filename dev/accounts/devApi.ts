@@ -3,7 +3,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { SessionGrant } from '@/shared/session/sessionStore';
 
-export type PlanName = 'free' | 'paid';
+export type PlanName = 'free' | 'paid' | 'lapsed';
 
 export interface SentMail {
   to: string;

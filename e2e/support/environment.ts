@@ -5,7 +5,7 @@ const environment = readEnvironment({
   PREVIEW_PORT: '8180',
   API_PORT: '8100',
   SMTP_PORT: '2625',
-  MAIL_SINK_PORT: '1125',
+  MAIL_SINK_PORT: '2626',
   DATABASE_URL: 'postgresql://localhost/newel',
   REDIS_URL: 'redis://localhost:6379/2',
 });

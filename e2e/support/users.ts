@@ -16,7 +16,7 @@ import { API_URL } from './environment';
 export interface UserOptions extends HomeOptions {
   /** Defaults to a new address. */
   email?: string;
-  /** Defaults to `paid`. A free user with the demo home is one whose plan has lapsed. */
+  /** Defaults to `paid`. The demo home is built on the paid plan before this one applies. */
   plan?: PlanName;
   /** Defaults to `empty`. */
   home?: 'none' | 'empty' | 'demo';
