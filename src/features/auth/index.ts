@@ -2,6 +2,9 @@ import { RenewSessionScreen } from './screens/RenewSessionScreen';
 import { SignInCodeScreen } from './screens/SignInCodeScreen';
 import { SignInScreen } from './screens/SignInScreen';
 
+export { FormError } from './components/FormError';
+export { PasskeyOffer } from './components/PasskeyOffer';
+export { PasskeysSection } from './components/PasskeysSection';
 export { default as authStrings } from './locales/en.json';
 
 /** The screens of a signed-out user. */

@@ -12,6 +12,7 @@ export {
   useHomes,
   useIsProjectEditable,
 } from './hooks/useHomes';
+export { PROFILE_QUERY_KEY, useProfile } from './hooks/useProfile';
 export { useHomeReader, useRow, useRows, useRowsBy, useRowSyncState } from './hooks/useRows';
 export {
   useApi,
@@ -27,6 +28,7 @@ export { useIsOnline, useSyncStatus } from './hooks/useSyncStatus';
 export type { SyncStatus } from './hooks/useSyncStatus';
 export type { HomeDetails } from './local/homeDetails';
 export type { RowSyncState } from './local/records';
+export { resetDownloadedData } from './runtime/resetDownloadedData';
 export { getUserDirectory } from './runtime/userRuntime';
 export { useDeviceOnlyRowCount, usePendingEntries, useSyncFailures } from './hooks/useUnsentEdits';
 export type { BlockedGroup } from './local/dependencies';

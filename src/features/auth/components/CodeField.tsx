@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 import { Text, type FieldProps } from '@/shared/ui';
 
 import { CODE_LENGTH } from '../domain/credentials';
+import { FormError } from './FormError';
 
 const DIGIT_INDEXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
 
@@ -43,11 +44,7 @@ export function CodeField({ label, value, onChange, error }: FieldProps<string>)
           className="absolute inset-0 text-transparent web:outline-none"
         />
       </View>
-      {error ? (
-        <Text variant="secondary" color="destructive" role="alert" className="text-center">
-          {error}
-        </Text>
-      ) : null}
+      <FormError message={error} />
     </View>
   );
 }

@@ -8,8 +8,9 @@ export function useSignInErrorText(): (error: Error | null) => string | undefine
   const getFailureText = useRequestFailureText();
   return error => {
     if (hasErrorCode(error, 'invalid_code')) return t('errors.invalidCode');
+    if (hasErrorCode(error, 'mail_unavailable')) return t('errors.mailUnavailable');
     if (hasErrorStatus(error, 422)) return t('errors.invalidEmail');
-    if (hasErrorStatus(error, 429)) return t('errors.tooManyCodes');
+    if (hasErrorCode(error, 'too_many_codes')) return t('errors.tooManyCodes');
     return error ? getFailureText(error) : undefined;
   };
 }

@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSessionUser } from '@/shared/sync';
-import { Button, EmptyState, Footer, Screen, ScrollBody, StackHeader, Text } from '@/shared/ui';
+import { Button, EmptyState, Footer, Screen, ScrollBody, StackHeader } from '@/shared/ui';
 
 import { CodeStep } from '../components/CodeStep';
+import { FormError } from '../components/FormError';
 import { MailIllustration } from '../components/MailIllustration';
 import { OfflineNotice } from '../components/OfflineNotice';
+import { PasskeySignInButton } from '../components/PasskeySignInButton';
 import { useCodeRequest } from '../hooks/useCodeRequest';
 import { useSignInErrorText } from '../hooks/useSignInErrorText';
 
@@ -39,16 +41,13 @@ export function RenewSessionScreen(): ReactNode {
         />
       </ScrollBody>
       <Footer>
-        {errorText ? (
-          <Text variant="secondary" color="destructive" role="alert" className="text-center">
-            {errorText}
-          </Text>
-        ) : null}
+        <FormError message={errorText} />
         <Button
           label={t('email.submit')}
           isBusy={request.isPending}
           onPress={() => request.mutate(email)}
         />
+        <PasskeySignInButton onSignedIn={() => navigation.goBack()} />
       </Footer>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { Button, Footer, Screen, ScrollBody, Text, TextField } from '@/shared/ui
 
 import { Benefits } from '../components/Benefits';
 import { OfflineNotice } from '../components/OfflineNotice';
+import { PasskeySignInButton } from '../components/PasskeySignInButton';
 import { WelcomeIllustration } from '../components/WelcomeIllustration';
 import { MAX_EMAIL_LENGTH } from '../domain/credentials';
 import { useEmailForm } from '../hooks/useEmailForm';
@@ -49,6 +50,7 @@ export function SignInScreen(): ReactNode {
           isBusy={form.isSending}
           onPress={form.requestCode}
         />
+        <PasskeySignInButton />
       </Footer>
     </Screen>
   );

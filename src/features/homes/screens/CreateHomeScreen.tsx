@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormError } from '@/features/auth';
 import {
   Button,
   EmptyState,
@@ -10,7 +11,6 @@ import {
   SegmentedControl,
   SelectField,
   StackHeader,
-  Text,
   TextField,
   useFormField,
 } from '@/shared/ui';
@@ -46,11 +46,7 @@ export function CreateHomeScreen(): ReactNode {
         <SegmentedControl label={t('fields.units')} options={unitChoices} {...unitsField} />
       </ScrollBody>
       <Footer>
-        {form.error ? (
-          <Text variant="secondary" color="destructive" role="alert" className="text-center">
-            {form.error}
-          </Text>
-        ) : null}
+        <FormError message={form.error} />
         <Button label={t('create.submit')} isBusy={form.isCreating} onPress={form.createHome} />
       </Footer>
     </Screen>

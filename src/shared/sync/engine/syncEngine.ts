@@ -101,13 +101,14 @@ export class SyncEngine {
     this.emitHomeChanged(home, 'pull');
   }
 
-  /** Sends a refused mutation again, with the mutations that were held behind it. */
-  async retryFailure(homeId: string, mutationId: string): Promise<void> {
+  /** Resends a refused mutation and those held behind it. Resolves to whether it is refused again. */
+  async retryFailure(homeId: string, mutationId: string): Promise<boolean> {
     const failure = this.findFailure(homeId, mutationId);
     if (failure) {
       await this.data.getHome(homeId).edits.setRefusal(failure.cause, undefined);
       await this.scheduler.runRoundNow();
     }
+    return this.findFailure(homeId, mutationId) !== undefined;
   }
 
   /** Removes a refused mutation, with the mutations that were held behind it. */

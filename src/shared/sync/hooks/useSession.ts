@@ -44,5 +44,5 @@ export function useApi(): ApiClient {
 
 /** The signed-in user's own store. It survives sign-out unless they choose to erase their data. */
 export function useUserStore(): KeyValueStore {
-  return useUserRuntime().featureStore;
+  return useUserRuntime().engine.data.stores.features;
 }

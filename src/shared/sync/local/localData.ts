@@ -6,10 +6,10 @@ import type { Services } from '@/shared/ports';
 
 import { CorrectedClock } from './correctedClock';
 import { LocalHome } from './localHome';
-import type { UserStores } from './localHome';
 import { removeKeys } from './storageAccess';
 import { getHomeIdOfKey, isKeyOfStore } from './storageKeys';
 import { StoredValue } from './storedValue';
+import { openUserStores, type UserStores } from './userStores';
 
 const listingsSchema = z
   .array(z.custom<HomeListing>(value => z.object({ id: z.string() }).safeParse(value).success))
@@ -31,9 +31,8 @@ export class LocalData {
     private readonly userId: string,
     private readonly services: Pick<Services, 'storage' | 'clock' | 'crashReports'>,
   ) {
-    const replica = services.storage.open(`replica-${userId}`);
-    const edits = services.storage.open(`edits-${userId}`);
-    this.stores = { replica, edits };
+    this.stores = openUserStores(services.storage, userId);
+    const { replica, edits } = this.stores;
     this.clock = new CorrectedClock(services.clock, replica);
     this.lastSyncedAt = new StoredValue(replica, 'lastSyncedAt.v1', z.number().nullable(), null);
     this.storedListings = new StoredValue(replica, 'homes.v1', listingsSchema, null);

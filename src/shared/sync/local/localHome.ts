@@ -1,6 +1,5 @@
 import type { Change } from '@/shared/domain/changes';
 import type { HomeReader } from '@/shared/domain/homeReader';
-import type { KeyValueStore } from '@/shared/ports';
 
 import { EditLog } from './editLog';
 import { mergeChange } from './mergeChange';
@@ -9,11 +8,7 @@ import type { EntityRow, RowSyncState, StampedChange } from './records';
 import { Replica } from './replica';
 import { RowIndex } from './rowIndex';
 import { stampChanges } from './stampChanges';
-
-export interface UserStores {
-  replica: KeyValueStore;
-  edits: KeyValueStore;
-}
+import type { UserStores } from './userStores';
 
 export const EMPTY_READER: HomeReader = new RowIndex();
 

@@ -1,6 +1,6 @@
 import { createApiClient, createStoredQueryCache } from '@/shared/api';
 import type { ApiClient, StoredQueryCache } from '@/shared/api';
-import type { KeyValueStore, Services, Unsubscribe } from '@/shared/ports';
+import type { Services, Unsubscribe } from '@/shared/ports';
 import type { SessionStore, SessionUser } from '@/shared/session';
 
 import { LiveUpdates } from '../engine/liveUpdates';
@@ -13,8 +13,6 @@ export class UserRuntime {
   readonly api: ApiClient;
   readonly engine: SyncEngine;
   readonly queryCache: StoredQueryCache;
-  /** For features' own per-user values. It is kept and erased together with the unsent edits. */
-  readonly featureStore: KeyValueStore;
   private readonly liveUpdates: LiveUpdates;
   private subscriptions: Unsubscribe[] = [];
 
@@ -42,7 +40,6 @@ export class UserRuntime {
       onNotice: notice => this.handleNotice(notice),
     });
     this.queryCache = createStoredQueryCache(this.engine.data.stores.replica);
-    this.featureStore = services.storage.open(`features-${user.id}`);
   }
 
   /** Resolves when the stored data is readable, without waiting for the network. */
@@ -79,7 +76,7 @@ export class UserRuntime {
   /** Removes what only this device has. Call `stop` first. */
   async eraseDeviceData(): Promise<void> {
     await this.engine.data.stores.edits.clear();
-    await this.featureStore.clear();
+    await this.engine.data.stores.features.clear();
     await this.services.localFiles.remove(getUserDirectory(this.user.id));
   }
 
