@@ -1,3 +1,4 @@
+import { accountStrings } from '@/features/account';
 import { authStrings } from '@/features/auth';
 import { checklistStrings } from '@/features/checklist';
 import { checklistTransferStrings } from '@/features/checklist-transfer';
@@ -10,10 +11,12 @@ import { projectWorkspaceStrings } from '@/features/project-workspace';
 import { projectsStrings } from '@/features/projects';
 import { roomsStrings } from '@/features/rooms';
 import { scheduleStrings } from '@/features/schedule';
+import { syncStatusStrings } from '@/features/sync-status';
 import { templatesStrings } from '@/features/templates';
 
 /** The i18next namespace of each feature. */
 export const featureStrings = {
+  account: accountStrings,
   auth: authStrings,
   checklist: checklistStrings,
   checklistTransfer: checklistTransferStrings,
@@ -26,5 +29,6 @@ export const featureStrings = {
   projects: projectsStrings,
   rooms: roomsStrings,
   schedule: scheduleStrings,
+  syncStatus: syncStatusStrings,
   templates: templatesStrings,
 };

@@ -7,6 +7,7 @@ import { itemDetailRoutes } from '@/features/item-detail';
 import { projectWorkspaceRoutes } from '@/features/project-workspace';
 import { projectsRoutes } from '@/features/projects';
 import { roomsRoutes } from '@/features/rooms';
+import { syncStatusRoutes } from '@/features/sync-status';
 
 /** The stack screens of each feature. */
 export const featureRoutes = {
@@ -19,4 +20,5 @@ export const featureRoutes = {
   ...projectWorkspaceRoutes,
   ...projectsRoutes,
   ...roomsRoutes,
+  ...syncStatusRoutes,
 };
