@@ -59,3 +59,14 @@ def load_corpus():
             expected = Extraction(**fields.pop("expected"))
             entries.append(CorpusEntry(f"{path.stem}-{name}", build_message(**fields), expected))
     return entries
+
+
+def mutate_message(raw, generator):
+    content = bytearray(raw)
+    for _ in range(generator.randint(1, 12)):
+        start = generator.randrange(len(content) + 1)
+        source = generator.randrange(len(raw))
+        content[start : start + generator.randint(0, 12)] = generator.choice(
+            [generator.randbytes(3), raw[source : source + 40], b"\x00", b"9" * 12, b"=?", b""]
+        )
+    return bytes(content)

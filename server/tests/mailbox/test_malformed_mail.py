@@ -8,7 +8,13 @@ import pytest
 
 from newel.mailbox.parsing.parser import parse_mail
 from newel.mailbox.parsing.types import UnreadableMailError
-from tests.mailbox.messages import SENT_AT, build_forward, build_message, load_corpus
+from tests.mailbox.messages import (
+    SENT_AT,
+    build_forward,
+    build_message,
+    load_corpus,
+    mutate_message,
+)
 
 SIZE = 25_000_000
 HEADERS = b"From: orders@store.example\r\nSubject: Order 30412 has shipped\r\n"
@@ -109,17 +115,6 @@ def test_reads_broken_mime(content):
     extraction = parse_mail(HEADERS + content, SENT_AT).extraction
 
     assert extraction.tracking_number == "1Z999AA10123456784"
-
-
-def mutate_message(raw, generator):
-    content = bytearray(raw)
-    for _ in range(generator.randint(1, 12)):
-        start = generator.randrange(len(content) + 1)
-        source = generator.randrange(len(raw))
-        content[start : start + generator.randint(0, 12)] = generator.choice(
-            [generator.randbytes(3), raw[source : source + 40], b"\x00", b"9" * 12, b"=?", b""]
-        )
-    return bytes(content)
 
 
 def test_mutated_messages_give_storable_text_or_are_refused():

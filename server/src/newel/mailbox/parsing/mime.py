@@ -6,6 +6,7 @@ from email import message_from_bytes
 from email.errors import HeaderParseError
 from email.header import decode_header
 from email.message import Message
+from email.parser import BytesHeaderParser
 from email.policy import Compat32
 from email.utils import parseaddr, parsedate_to_datetime
 from itertools import islice
@@ -20,6 +21,7 @@ MAX_LINE_COUNT = 100_000
 MAX_DEPTH = 20
 MAX_PART_COUNT = 500
 MAX_HEADER_LENGTH = 2_000
+MAX_HEADER_SECTION_BYTES = 64_000
 MAX_BODY_LENGTH = 1_000_000
 PLAUSIBLE_YEARS = range(2000, 2200)
 
@@ -63,6 +65,11 @@ def read_message(raw: bytes) -> Message:
     head = head[: last_line_end.end()] if last_line_end else head
     head = head.removeprefix(b"\xef\xbb\xbf").lstrip()
     return message_from_bytes(head, BoundedMessage, policy=BoundedPolicy())
+
+
+def read_headers(raw: bytes) -> Message:
+    """Parses only the header section, which cannot exceed a limit."""
+    return BytesHeaderParser(policy=BoundedPolicy()).parsebytes(raw[:MAX_HEADER_SECTION_BYTES])
 
 
 def find_attached_message(message: Message) -> Message | None:

@@ -28,6 +28,10 @@ class Extraction:
     carrier: str | None = None
     delivery_estimate: date | None = None
 
+    @property
+    def is_about_order(self) -> bool:
+        return self.status is not None or self.order_number is not None
+
 
 @dataclass(frozen=True)
 class Document:
