@@ -91,6 +91,91 @@ def upgrade() -> None:
     )
     op.create_index(op.f("home_owner_id_index"), "home", ["owner_id"], unique=False)
     op.create_table(
+        "inbound_message",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("received_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("sender_address", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "pending",
+                "updated",
+                "unchanged",
+                "cancellation_requested",
+                "no_match",
+                "other_sender",
+                "duplicate",
+                "not_an_order",
+                "undone",
+                "unreadable",
+                name="mailoutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("needs_attention", sa.Boolean(), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("sent_on", sa.Date(), nullable=True),
+        sa.Column("fingerprint", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("vendor", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("order_number", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "ordered",
+                "shipped",
+                "delivered",
+                "delayed",
+                "cancelled",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("tracking_number", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("carrier", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("delivery_estimate", sa.Date(), nullable=True),
+        sa.CheckConstraint(
+            "outcome IN ('pending', 'updated', 'unchanged', 'cancellation_requested', 'no_match', 'other_sender', 'duplicate', 'not_an_order', 'undone', 'unreadable')",
+            name="inbound_message_outcome_check",
+        ),
+        sa.CheckConstraint(
+            "status IN ('ordered', 'shipped', 'delivered', 'delayed', 'cancelled')",
+            name="inbound_message_status_check",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("inbound_message_user_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("inbound_message_pkey")),
+    )
+    op.create_index(
+        op.f("inbound_message_fingerprint_index"), "inbound_message", ["fingerprint"], unique=False
+    )
+    op.create_index(
+        op.f("inbound_message_user_id_received_at_index"),
+        "inbound_message",
+        ["user_id", "received_at"],
+        unique=False,
+    )
+    op.create_table(
+        "mailbox",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("local_part", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("mailbox_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("mailbox_pkey")),
+        sa.UniqueConstraint("local_part", name=op.f("mailbox_local_part_key")),
+    )
+    op.create_table(
         "passkey",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -132,6 +217,18 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("board_home_id_revision_index"), "board", ["home_id", "revision"], unique=False
+    )
+    op.create_table(
+        "pending_message",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("envelope_sender", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["id"], ["inbound_message.id"], name=op.f("pending_message_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pending_message_pkey")),
     )
     op.create_table(
         "professional",
@@ -1084,6 +1181,24 @@ def upgrade() -> None:
     op.create_index(op.f("file_doc_project_id_index"), "file_doc", ["project_id"], unique=False)
     op.create_index(op.f("file_doc_uploader_id_index"), "file_doc", ["uploader_id"], unique=False)
     op.create_table(
+        "message_match",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("new_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["item.id"], name=op.f("message_match_item_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["inbound_message.id"],
+            name=op.f("message_match_message_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("message_id", "item_id", name=op.f("message_match_pkey")),
+    )
+    op.create_index(op.f("message_match_item_id_index"), "message_match", ["item_id"], unique=False)
+    op.create_table(
         "expense",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("home_id", sa.Uuid(), nullable=False),
@@ -1310,6 +1425,8 @@ def downgrade() -> None:
     op.drop_index(op.f("expense_item_id_index"), table_name="expense")
     op.drop_index(op.f("expense_home_id_revision_index"), table_name="expense")
     op.drop_table("expense")
+    op.drop_index(op.f("message_match_item_id_index"), table_name="message_match")
+    op.drop_table("message_match")
     op.drop_index(op.f("file_doc_uploader_id_index"), table_name="file_doc")
     op.drop_index(op.f("file_doc_project_id_index"), table_name="file_doc")
     op.drop_index(op.f("file_doc_item_id_index"), table_name="file_doc")
@@ -1372,11 +1489,16 @@ def downgrade() -> None:
     op.drop_table("project")
     op.drop_index(op.f("professional_home_id_revision_index"), table_name="professional")
     op.drop_table("professional")
+    op.drop_table("pending_message")
     op.drop_index(op.f("board_home_id_revision_index"), table_name="board")
     op.drop_table("board")
     op.drop_table("applied_mutation")
     op.drop_index(op.f("passkey_user_id_index"), table_name="passkey")
     op.drop_table("passkey")
+    op.drop_table("mailbox")
+    op.drop_index(op.f("inbound_message_user_id_received_at_index"), table_name="inbound_message")
+    op.drop_index(op.f("inbound_message_fingerprint_index"), table_name="inbound_message")
+    op.drop_table("inbound_message")
     op.drop_index(op.f("home_owner_id_index"), table_name="home")
     op.drop_index(op.f("home_home_id_revision_index"), table_name="home")
     op.drop_index(op.f("home_closes_at_index"), table_name="home")
