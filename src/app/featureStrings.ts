@@ -7,6 +7,7 @@ import { deliveriesStrings } from '@/features/deliveries';
 import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
 import { itemDetailStrings } from '@/features/item-detail';
+import { mailboxStrings } from '@/features/mailbox';
 import { projectWorkspaceStrings } from '@/features/project-workspace';
 import { projectsStrings } from '@/features/projects';
 import { roomsStrings } from '@/features/rooms';
@@ -25,6 +26,7 @@ export const featureStrings = {
   forecast: forecastStrings,
   homes: homesStrings,
   itemDetail: itemDetailStrings,
+  mailbox: mailboxStrings,
   projectWorkspace: projectWorkspaceStrings,
   projects: projectsStrings,
   rooms: roomsStrings,
