@@ -18,7 +18,7 @@ class TableModel(SQLModel):
     """A model whose table is named in snake_case."""
 
     @declared_attr.directive
-    def __tablename__(cls) -> str:  # type: ignore[override]  # noqa: N805
+    def __tablename__(cls) -> str:  # noqa: N805
         return to_snake(cls.__name__)
 
 

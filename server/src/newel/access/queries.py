@@ -8,7 +8,7 @@ from newel.homes.models import Home
 from newel.members.models import Membership, MembershipStatus
 from newel.projects.models import OPEN_PROJECT_STATUSES, Project
 from newel.tables import get_table
-from newel.users.models import User
+from newel.users.models import Plan, User
 
 _home = get_table(Home)
 _membership = get_table(Membership)
@@ -26,14 +26,16 @@ _is_open = (
 _owned_projects = _owned_project.join(_owned_home, _owned_home.c.id == _owned_project.c.home_id)
 _oldest_first = (_owned_project.c.created_at, _owned_project.c.id)
 
-# The open projects in all homes of the owner, as two parallel arrays.
+_is_unpaid = (_owner.c.plan == Plan.FREE) | (_owner.c.plan_expires_at <= bindparam("now"))
+
+# The open projects in all homes of an owner without a paid plan, as two parallel arrays.
 _open_projects = (
     select(
         func.array_agg(aggregate_order_by(_owned_project.c.id, *_oldest_first)).label("ids"),
         func.array_agg(aggregate_order_by(_owned_home.c.id, *_oldest_first)).label("home_ids"),
     )
     .select_from(_owned_projects)
-    .where(_owned_home.c.owner_id == _home.c.owner_id, _is_open)
+    .where(_owned_home.c.owner_id == _home.c.owner_id, _is_open, _is_unpaid)
     .lateral("open_projects")
 )
 

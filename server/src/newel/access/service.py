@@ -75,10 +75,10 @@ async def list_open_projects(transaction: Transaction, owner_id: UUID) -> list[R
 def _build_access(user_id: UUID, memberships: list[Row], now: datetime) -> HomeAccess:
     row = min(memberships, key=lambda membership: _ROLES_BY_PRIVILEGE.index(membership["role"]))
     is_paid = get_current_plan(row["plan"], row["plan_expires_at"], now) == Plan.PAID
-    open_ids = [] if is_paid else row["open_project_ids"] or []
+    open_ids = row["open_project_ids"] or []
     open_ids_in_home = {
         project_id
-        for project_id, home_id in zip(open_ids, row["open_project_home_ids"] or [], strict=False)
+        for project_id, home_id in zip(open_ids, row["open_project_home_ids"] or [], strict=True)
         if home_id == row["home_id"]
     }
     editable_id = choose_editable_project(open_ids, row["editable_project_id"])

@@ -1,9 +1,8 @@
-from arq import cron
 from sqlmodel import col, delete
 
 from newel.auth.codes import RATE_LIMIT_WINDOW
 from newel.auth.models import AuthSession, SignInCode
-from newel.jobs import CronJob, Job, JobContext, get_app_context
+from newel.jobs import CronJob, Job, JobContext, create_cron_job, get_app_context
 from newel.transaction import open_transaction
 
 
@@ -17,4 +16,4 @@ async def delete_expired_credentials(job_context: JobContext) -> None:
 
 
 JOBS: list[Job] = []
-CRON_JOBS: list[CronJob] = [cron(delete_expired_credentials, minute=10)]
+CRON_JOBS: list[CronJob] = [create_cron_job(delete_expired_credentials, minute=10)]

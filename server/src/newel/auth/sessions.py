@@ -47,7 +47,11 @@ async def revoke_all_sessions(transaction: Transaction, user: User) -> None:
 
 
 async def load_session_user(transaction: Transaction, token: TokenClaims) -> User:
-    statement = select(User).join(AuthSession).where(AuthSession.id == token.session_id)
+    statement = (
+        select(User)
+        .join(AuthSession)
+        .where(AuthSession.id == token.session_id, col(User.deleted_at).is_(None))
+    )
     user = (await transaction.session.exec(statement)).first()
     if user is None:
         raise UnauthorizedError("invalid_token", "the bearer token was revoked")

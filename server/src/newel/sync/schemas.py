@@ -12,9 +12,8 @@ from pydantic import (
     Tag,
     create_model,
     model_validator,
-    with_config,
 )
-from typing_extensions import TypeAliasType, TypedDict
+from typing_extensions import TypeAliasType
 
 from newel.entities import ENTITIES, ENTITIES_BY_NAME
 from newel.homes.entities import HOME
@@ -72,20 +71,20 @@ class UpdateChange(BaseModel):
 def _build_create_change(entity: Entity) -> object:
     name = f"{entity.model.__name__}Create"
     fields = build_schema(name, entity.client_fields, INPUT_CONFIG)
-    model = create_model(
-        f"{name}Change", __base__=CreateChange, entity=Literal[entity.name], fields=fields
-    )
-    return Annotated[model, Tag(f"{entity.name}.create")]
+    return _build_tagged_change(CreateChange, entity, fields, f"{entity.name}.create")
 
 
 def _build_update_change(entity: Entity) -> object:
     name = f"{entity.model.__name__}Update"
     deletion_field = {"deleted_at": entity.row_fields["deleted_at"]}
     fields = build_partial_schema(name, entity.client_fields | deletion_field)
-    model = create_model(
-        f"{name}Change", __base__=UpdateChange, entity=Literal[entity.name], fields=fields
-    )
-    return Annotated[model, Tag(f"{entity.name}.update")]
+    return _build_tagged_change(UpdateChange, entity, fields, f"{entity.name}.update")
+
+
+def _build_tagged_change(base: type[BaseModel], entity: Entity, fields: type, tag: str) -> object:
+    annotations: dict[str, Any] = {"entity": Literal[entity.name], "fields": fields}
+    model = create_model(f"{fields.__name__}Change", __base__=base, **annotations)
+    return Annotated[model, Tag(tag)]
 
 
 def _get_change_tag(value: object) -> str | None:
@@ -112,9 +111,11 @@ else:
         custom_error_message="entity and operation must name a supported change",
     )
     Change = TypeAliasType("Change", Annotated[reduce(or_, _change_types), _discriminator])
-    _row_lists = {entity.name: _build_row_list(entity) for entity in ENTITIES}
-    # Under the configuration that it would inherit from `ApiModel`, every key is required.
-    EntityRows = with_config(extra="forbid")(TypedDict("EntityRows", _row_lists, total=False))
+    EntityRows = create_model(
+        "EntityRows",
+        __doc__="Rows by entity name. An entity without rows is omitted.",
+        **{entity.name: (_build_row_list(entity), []) for entity in ENTITIES},
+    )
 
 
 class Mutation(ApiModel):

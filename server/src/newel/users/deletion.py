@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlmodel import col, delete, or_, select
+from sqlmodel import col, delete, or_, select, update
 
 from newel.auth.models import SignInCode
 from newel.auth.sessions import revoke_all_sessions
@@ -35,6 +35,13 @@ async def delete_account(transaction: Transaction, user: User) -> None:
 
 async def purge_deleted_accounts(transaction: Transaction) -> None:
     """Remove the deleted users whose homes are gone. Foreign keys remove the rest of their data."""
+    # A home that was being created during the deletion was not closed by it.
+    deleted_user_ids = select(User.id).where(col(User.deleted_at).is_not(None))
+    await transaction.execute(
+        update(Home)
+        .where(col(Home.owner_id).in_(deleted_user_ids), col(Home.closes_at).is_(None))
+        .values(closes_at=transaction.now)
+    )
     has_home = select(Home.id).where(Home.owner_id == User.id).exists()
     await transaction.execute(delete(User).where(col(User.deleted_at).is_not(None), ~has_home))
 

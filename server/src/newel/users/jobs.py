@@ -1,7 +1,5 @@
-from arq import cron
-
 from newel.homes.deletion import purge_closed_homes
-from newel.jobs import CronJob, Job, JobContext, get_app_context
+from newel.jobs import CronJob, Job, JobContext, create_cron_job, get_app_context
 from newel.transaction import open_transaction
 from newel.users.deletion import purge_deleted_accounts
 
@@ -15,4 +13,4 @@ async def purge_deleted_data(job_context: JobContext) -> None:
 
 
 JOBS: list[Job] = [purge_deleted_data]
-CRON_JOBS: list[CronJob] = [cron(purge_deleted_data, minute=20)]
+CRON_JOBS: list[CronJob] = [create_cron_job(purge_deleted_data, minute=20)]
