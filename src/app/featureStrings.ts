@@ -7,7 +7,6 @@ import { deliveriesStrings } from '@/features/deliveries';
 import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
 import { itemDetailStrings } from '@/features/item-detail';
-import { mailboxStrings } from '@/features/mailbox';
 import { projectWorkspaceStrings } from '@/features/project-workspace';
 import { projectsStrings } from '@/features/projects';
 import { roomsStrings } from '@/features/rooms';
@@ -26,7 +25,6 @@ export const featureStrings = {
   forecast: forecastStrings,
   homes: homesStrings,
   itemDetail: itemDetailStrings,
-  mailbox: mailboxStrings,
   projectWorkspace: projectWorkspaceStrings,
   projects: projectsStrings,
   rooms: roomsStrings,

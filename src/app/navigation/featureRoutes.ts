@@ -4,7 +4,6 @@ import { deliveriesRoutes } from '@/features/deliveries';
 import { forecastRoutes } from '@/features/forecast';
 import { homesRoutes } from '@/features/homes';
 import { itemDetailRoutes } from '@/features/item-detail';
-import { mailboxRoutes } from '@/features/mailbox';
 import { projectWorkspaceRoutes } from '@/features/project-workspace';
 import { projectsRoutes } from '@/features/projects';
 import { roomsRoutes } from '@/features/rooms';
@@ -18,7 +17,6 @@ export const featureRoutes = {
   ...forecastRoutes,
   ...homesRoutes,
   ...itemDetailRoutes,
-  ...mailboxRoutes,
   ...projectWorkspaceRoutes,
   ...projectsRoutes,
   ...roomsRoutes,
