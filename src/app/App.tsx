@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrashBoundary } from '@/features/account';
 import { ServicesProvider, type Services } from '@/shared/ports';
 import { DataProvider } from '@/shared/sync';
 import { LoadingState, Screen, ThemeProvider, ToastHost } from '@/shared/ui';
@@ -19,18 +20,20 @@ export function App({ services }: { services: Services }): ReactNode {
         <ServicesProvider services={services}>
           <I18nextProvider i18n={i18n}>
             <ThemeProvider>
-              <DataProvider
-                loadingView={
-                  <Screen>
-                    <LoadingState />
-                  </Screen>
-                }
-              >
-                <HomeFormattersProvider>
-                  <AppNavigation />
-                  <ToastHost />
-                </HomeFormattersProvider>
-              </DataProvider>
+              <CrashBoundary>
+                <DataProvider
+                  loadingView={
+                    <Screen>
+                      <LoadingState />
+                    </Screen>
+                  }
+                >
+                  <HomeFormattersProvider>
+                    <AppNavigation />
+                    <ToastHost />
+                  </HomeFormattersProvider>
+                </DataProvider>
+              </CrashBoundary>
             </ThemeProvider>
           </I18nextProvider>
         </ServicesProvider>

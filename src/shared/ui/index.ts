@@ -22,6 +22,7 @@ export { TabHeader } from './layout/TabHeader';
 export { useBottomInset } from './layout/useBottomInset';
 export { useDiscardGuard } from './layout/useDiscardGuard';
 export { usePullToRefresh } from './layout/usePullToRefresh';
+export { useTextMinWidth } from './layout/useTextMinWidth';
 export { CardList, CardSlice } from './lists/CardList';
 export { ChoiceRow } from './lists/ChoiceRow';
 export { ControlRow } from './lists/ControlRow';

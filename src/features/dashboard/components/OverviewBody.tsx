@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { PasskeyOffer } from '@/features/auth';
 import { DeliveriesSection } from '@/features/deliveries';
 import { ForecastBanners, OrderNextSection } from '@/features/forecast';
 import { PastProjectsSection, ProjectTile } from '@/features/projects';
@@ -27,6 +28,7 @@ export function OverviewBody(): ReactNode {
           <NoProjectState hasPastProjects={hasPastProjects} />
         )}
         <DeliveriesSection />
+        <PasskeyOffer />
         <PastProjectsSection />
       </ScrollBody>
       {hasShortcuts && <ShortcutsButton />}

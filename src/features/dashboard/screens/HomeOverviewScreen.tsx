@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeGate, HomeSwitcherButton, useCreateHomePrompt } from '@/features/homes';
+import { SettingsButton } from '@/features/settings';
+import { SyncIndicator } from '@/features/sync-status';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useToday } from '@/shared/ports';
 import { useActiveHome } from '@/shared/sync';
@@ -20,7 +22,9 @@ export function HomeOverviewScreen(): ReactNode {
     <Screen>
       <TabHeader title={home?.name ?? t('untitled')} subtitle={format.longDate(today)}>
         <HomeSwitcherButton />
+        <SettingsButton />
       </TabHeader>
+      <SyncIndicator />
       <HomeGate>
         <OverviewBody />
       </HomeGate>

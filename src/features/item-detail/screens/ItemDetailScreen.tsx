@@ -13,6 +13,7 @@ import {
 import { ItemDeliverySection } from '@/features/deliveries';
 import { ItemDelayBanner } from '@/features/forecast';
 import { ItemCalculationSection } from '@/features/rooms';
+import { SyncIndicator } from '@/features/sync-status';
 import { useRow } from '@/shared/sync';
 import { MenuButton, MissingRowScreen, Screen, ScrollBody, StackHeader } from '@/shared/ui';
 
@@ -30,6 +31,7 @@ export function ItemDetailScreen({ route }: StaticScreenProps<{ itemId: string }
       <StackHeader>
         <MenuButton title={item.name} actions={menuActions} />
       </StackHeader>
+      <SyncIndicator />
       <ScrollBody>
         <ItemHeading itemId={itemId} />
         <ItemStatusStepper itemId={itemId} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProjectMenuButton } from '@/features/projects';
+import { SyncIndicator } from '@/features/sync-status';
 import { MissingRowScreen, Screen, StackHeader, TabStrip } from '@/shared/ui';
 
 import { PROJECT_TABS } from '../components/projectTabs';
@@ -23,6 +24,7 @@ export function ProjectWorkspaceScreen({
         <ProjectMenuButton project={project} actions={menuActions} />
       </StackHeader>
       <TabStrip label={t('tabsLabel')} options={tabs} value={selectedTab} onChange={selectTab} />
+      <SyncIndicator />
       <View className="flex-1">
         <TabContent key={project.id} projectId={project.id} />
       </View>

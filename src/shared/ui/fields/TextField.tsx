@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { MAX_NAME_LENGTH } from '@/shared/domain/limits';
 
+import { MAX_TEXT_SCALE } from '../layout/useTextMinWidth';
 import { Text } from '../primitives/Text';
 import { useThemeColors } from '../theme/colors';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -55,7 +56,7 @@ export function TextField({
         value={value}
         onChangeText={onChange}
         maxLength={MAX_NAME_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         placeholderTextColor={colors['muted-foreground']}
         enterKeyHint={isMultiline ? undefined : onSubmit ? 'done' : 'next'}
         submitBehavior={isMultiline ? 'newline' : 'submit'}

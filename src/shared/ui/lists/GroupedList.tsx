@@ -45,6 +45,7 @@ export function GroupedList<Entry>({
   return (
     <FlashList
       data={entries}
+      keyboardShouldPersistTaps="handled"
       keyExtractor={getKey}
       renderItem={renderItem}
       contentContainerStyle={{ paddingBottom }}

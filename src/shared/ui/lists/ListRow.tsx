@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTextMinWidth } from '../layout/useTextMinWidth';
 import { Icon, type IconComponent } from '../primitives/Icon';
 import { IconTile } from '../primitives/IconTile';
 import { Text, type TextColor } from '../primitives/Text';
@@ -39,6 +40,7 @@ export function ListRow({
   onPress,
   onLongPress,
 }: ListRowProps): ReactNode {
+  const minWidthStyle = useTextMinWidth(120);
   return (
     <View className="flex-row items-center border-t border-border">
       {leadingControl && <View className="pl-1.5">{leadingControl}</View>}
@@ -53,7 +55,7 @@ export function ListRow({
       >
         {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <View className="min-w-[6rem] flex-1">
+          <View className="flex-1" style={minWidthStyle}>
             <Text variant="bodyStrong" color={titleColor} numberOfLines={3}>
               {title}
             </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTextMinWidth } from '../layout/useTextMinWidth';
 import { Text, type TextColor } from '../primitives/Text';
 import { RowBody } from './RowBody';
 
@@ -13,20 +14,22 @@ export interface Stat {
 
 /** Figures side by side, as a row of a `CardList`. */
 export function StatRow({ stats }: { stats: readonly Stat[] }): ReactNode {
+  const minWidthStyle = useTextMinWidth(88);
   return (
     <View className="-ml-px flex-row flex-wrap">
       {stats.map(({ label, value, color, onPress }) => (
-        <RowBody
-          key={label}
-          label={`${label}: ${value}`}
-          onPress={onPress}
-          className="min-w-[5.5rem] flex-1 gap-0.5 border-l border-t border-border px-3.5 py-3"
-        >
-          <Text variant="label">{label}</Text>
-          <Text variant="bodyStrong" color={color}>
-            {value}
-          </Text>
-        </RowBody>
+        <View key={label} className="flex-1 border-l border-t border-border" style={minWidthStyle}>
+          <RowBody
+            label={`${label}: ${value}`}
+            onPress={onPress}
+            className="grow gap-0.5 py-3 pl-3.5 pr-1"
+          >
+            <Text variant="label">{label}</Text>
+            <Text variant="bodyStrong" color={color}>
+              {value}
+            </Text>
+          </RowBody>
+        </View>
       ))}
     </View>
   );

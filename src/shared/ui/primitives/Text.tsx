@@ -2,6 +2,8 @@ import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MAX_TEXT_SCALE } from '../layout/useTextMinWidth';
+
 const VARIANT_CLASSES = {
   figure: 'text-figure font-bold tracking-tight',
   title: 'text-title font-bold tracking-tight',
@@ -43,7 +45,7 @@ export function Text({ variant = 'body', color, className, ...props }: TextProps
   const defaultColor = MUTED_VARIANTS.includes(variant) ? 'muted-foreground' : 'foreground';
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       className={clsx(VARIANT_CLASSES[variant], COLOR_CLASSES[color ?? defaultColor], className)}
       {...props}
     />

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountSection, AppearanceSection, HomeSection, ProfileSection } from '@/features/account';
+import { PasskeysSection } from '@/features/auth';
+import { SyncStatusRow } from '@/features/sync-status';
+import { CardList, Screen, ScrollBody, Section, StackHeader } from '@/shared/ui';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation('settings');
+  return (
+    <Screen>
+      <StackHeader title={t('title')} />
+      <ScrollBody>
+        <ProfileSection />
+        <HomeSection />
+        <AppearanceSection />
+        <PasskeysSection />
+        <Section title={t('sync')}>
+          <CardList>
+            <SyncStatusRow />
+          </CardList>
+        </Section>
+        <AccountSection />
+      </ScrollBody>
+    </Screen>
+  );
+}
