@@ -11,6 +11,7 @@ import { projectWorkspaceStrings } from '@/features/project-workspace';
 import { projectsStrings } from '@/features/projects';
 import { roomsStrings } from '@/features/rooms';
 import { scheduleStrings } from '@/features/schedule';
+import { settingsStrings } from '@/features/settings';
 import { syncStatusStrings } from '@/features/sync-status';
 import { templatesStrings } from '@/features/templates';
 
@@ -29,6 +30,7 @@ export const featureStrings = {
   projects: projectsStrings,
   rooms: roomsStrings,
   schedule: scheduleStrings,
+  settings: settingsStrings,
   syncStatus: syncStatusStrings,
   templates: templatesStrings,
 };

@@ -7,6 +7,7 @@ import { itemDetailRoutes } from '@/features/item-detail';
 import { projectWorkspaceRoutes } from '@/features/project-workspace';
 import { projectsRoutes } from '@/features/projects';
 import { roomsRoutes } from '@/features/rooms';
+import { settingsRoutes } from '@/features/settings';
 import { syncStatusRoutes } from '@/features/sync-status';
 
 /** The stack screens of each feature. */
@@ -20,5 +21,6 @@ export const featureRoutes = {
   ...projectWorkspaceRoutes,
   ...projectsRoutes,
   ...roomsRoutes,
+  ...settingsRoutes,
   ...syncStatusRoutes,
 };
