@@ -37,7 +37,7 @@ test('a shortfall adds a replacement with its own order-by date', async ({ page,
   await openCheckIn(device);
 
   await page.getByRole('textbox', { name: 'Damaged' }).fill('3');
-  await expect(page.getByText('You’re short 3 each')).toBeVisible();
+  await expect(page.getByText('Still needed: 3 each')).toBeVisible();
   await page.getByRole('button', { name: 'Check in', exact: true }).click();
 
   await expect(
@@ -57,8 +57,9 @@ test('more damaged than received is refused', async ({ page, device }) => {
 test('an item marked as ordered moves from Order next to Deliveries', async ({ page, device }) => {
   await device.launch(await createUserWithProject({ leadTimeDays: 10 }), { today: TODAY });
 
+  await page.getByRole('button', { name: 'See all items to order' }).click();
   await page.getByRole('button', { name: 'Mark Shaker cabinets as ordered' }).click();
+  await page.getByRole('button', { name: 'See what’s arriving' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Order next' })).toBeHidden();
-  await expect(page.getByText(/Arrives Jan 21/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Shaker cabinets Arrives Jan 21/ })).toBeVisible();
 });

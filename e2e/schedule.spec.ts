@@ -16,7 +16,7 @@ async function openSchedule(device: Device, user: TestUser): Promise<void> {
 }
 
 async function applyForecast(page: Page): Promise<void> {
-  await page.getByRole('button', { name: /Shaker cabinets will arrive 4 days late/ }).click();
+  await page.getByRole('button', { name: /Shaker cabinets: 4 days late/ }).click();
   await page.getByRole('button', { name: 'Apply the new schedule' }).click();
   await expect(getPhaseRow(page, 'Cabinets')).toContainText('Feb 5 – 10');
 }

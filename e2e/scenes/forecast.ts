@@ -3,7 +3,7 @@ import { updateRow } from '@/shared/domain/changes';
 import type { Scene, SceneContext } from '../support/scene';
 
 async function openPreview({ page }: SceneContext): Promise<void> {
-  await page.getByRole('button', { name: /^Shaker cabinets will arrive/ }).click();
+  await page.getByRole('button', { name: /^Shaker cabinets: 4 days late/ }).click();
   await page.getByRole('button', { name: 'Apply the new schedule' }).waitFor();
 }
 

@@ -36,7 +36,7 @@ export function DeliveryRow({
     <ItemRow
       item={item}
       tone={tone}
-      subtitle={[dateText, formatQuantity(item), item.vendor].filter(Boolean).join(' · ')}
+      subtitle={[dateText, formatQuantity(item)].filter(Boolean).join(' · ')}
       trailing={null}
       trailingControl={
         canCheckIn && (

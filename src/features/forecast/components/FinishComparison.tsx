@@ -24,7 +24,7 @@ export function FinishComparison({
   const count = countDaysBetween(planned.finishDate, revised.finishDate);
   return (
     <Card className="gap-3 p-4">
-      <View className="flex-row flex-wrap items-end gap-x-4 gap-y-2">
+      <View className="flex-row flex-wrap items-end gap-x-3 gap-y-2">
         <View>
           <Text variant="label">{t('preview.plannedFinish')}</Text>
           <Text variant="title" color="muted-foreground">
@@ -38,13 +38,13 @@ export function FinishComparison({
           <Text variant="label">{t('preview.newFinish')}</Text>
           <Text variant="title">{format.date(revised.finishDate)}</Text>
         </View>
-      </View>
-      <View className="items-start">
-        {count > 0 ? (
-          <Badge tone="warning" label={t('preview.later', { days: t('dayCount', { count }) })} />
-        ) : (
-          <Badge tone="success" label={t('preview.sameDay')} />
-        )}
+        <View className="pb-1">
+          {count > 0 ? (
+            <Badge tone="warning" label={t('preview.later', { days: t('dayCount', { count }) })} />
+          ) : (
+            <Badge tone="success" label={t('preview.sameDay')} />
+          )}
+        </View>
       </View>
       {isProjectPostponed && (
         <Text variant="secondary">

@@ -38,7 +38,8 @@ export function ItemDelayBanner({ item }: { item: Item }): ReactNode {
       {isEditable && (
         <Button
           isCompact
-          variant="secondary"
+          variant="plain"
+          className="-mb-2"
           label={t(item.isBlocking ? 'item.markNotBlocking' : 'item.markBlocking')}
           onPress={() => toggleBlocking(item)}
         />

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ItemRow, useItemActions } from '@/features/checklist';
-import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useIsProjectEditable } from '@/shared/sync';
 import { Button, Text } from '@/shared/ui';
 
 import type { OrderNextEntry } from '../domain/orderNext';
+import { useOrderNextText } from '../hooks/useOrderNextText';
 
 interface OrderNextRowProps {
   entry: OrderNextEntry;
@@ -16,24 +16,10 @@ interface OrderNextRowProps {
 
 export function OrderNextRow({ entry, shouldNameProject }: OrderNextRowProps): ReactNode {
   const { t } = useTranslation('forecast');
-  const format = useFormatters();
+  const { describeReason, describeWaitingCost } = useOrderNextText(shouldNameProject);
   const { setItemStatus } = useItemActions();
   const { item, project, timing, waitingCost } = entry;
   const isEditable = useIsProjectEditable(project.id);
-  const reason = t('orderNext.reason', { count: timing.leadTimeDays, phase: timing.phase.name });
-
-  const describeWaitingCost = (): string => {
-    switch (waitingCost.kind) {
-      case 'deadline':
-        return t('orderNext.cost.deadline', { date: format.date(waitingCost.lastSafeDate) });
-      case 'finishDelay':
-        return t('orderNext.cost.finishDelay', {
-          days: t('dayCount', { count: waitingCost.dayCount }),
-        });
-      default:
-        return t(`orderNext.cost.${waitingCost.kind}`);
-    }
-  };
 
   return (
     <View>
@@ -41,7 +27,7 @@ export function OrderNextRow({ entry, shouldNameProject }: OrderNextRowProps): R
         item={item}
         timing={timing}
         tone={timing.daysUntilOrderBy < 0 ? 'destructive' : 'warning'}
-        subtitle={shouldNameProject ? `${reason} · ${project.name}` : reason}
+        subtitle={describeReason(entry)}
       />
       <View className="-mt-2 min-h-11 flex-row flex-wrap items-center justify-end pb-1 pl-[66px]">
         <Text
@@ -49,7 +35,7 @@ export function OrderNextRow({ entry, shouldNameProject }: OrderNextRowProps): R
           color={waitingCost.kind === 'finishDelay' ? 'destructive' : undefined}
           className="min-w-[6rem] flex-1"
         >
-          {describeWaitingCost()}
+          {describeWaitingCost(entry)}
         </Text>
         {isEditable && (
           <Button

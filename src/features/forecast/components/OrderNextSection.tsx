@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ItemRow } from '@/features/checklist';
 import { CardList, Section } from '@/shared/ui';
 
 import { useOrderNext } from '../hooks/useOrderNext';
-import { OrderNextRow } from './OrderNextRow';
+import { useOrderNextText } from '../hooks/useOrderNextText';
 
 const MAX_ROW_COUNT = 3;
 
@@ -14,6 +15,7 @@ export function OrderNextSection(): ReactNode {
   const { t } = useTranslation(['forecast', 'common']);
   const navigation = useNavigation();
   const { entries, hasSeveralProjects } = useOrderNext();
+  const { describeReason, describeWaitingCost } = useOrderNextText(hasSeveralProjects);
   if (entries.length === 0) return null;
 
   return (
@@ -26,9 +28,19 @@ export function OrderNextSection(): ReactNode {
       }}
     >
       <CardList>
-        {entries.slice(0, MAX_ROW_COUNT).map(entry => (
-          <OrderNextRow key={entry.item.id} entry={entry} shouldNameProject={hasSeveralProjects} />
-        ))}
+        {entries.slice(0, MAX_ROW_COUNT).map(entry => {
+          const isLate = entry.timing.daysUntilOrderBy < 0;
+          const reason = describeReason(entry);
+          return (
+            <ItemRow
+              key={entry.item.id}
+              item={entry.item}
+              timing={entry.timing}
+              tone={isLate ? 'destructive' : 'warning'}
+              subtitle={isLate ? `${reason}\n${describeWaitingCost(entry)}` : reason}
+            />
+          );
+        })}
       </CardList>
     </Section>
   );

@@ -8,7 +8,7 @@ import type { ItemDelay } from '../domain/itemDelay';
 interface DelayText {
   /** "4 days" */
   formatDays(dayCount: number): string;
-  /** "Cabinets will arrive 4 days late" */
+  /** "Cabinets: 4 days late" */
   describeDelay(delay: Delay): string;
   /** "Arrives Feb 5, needed Feb 1" */
   describeArrival(delay: ItemDelay): string;

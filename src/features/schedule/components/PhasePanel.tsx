@@ -53,19 +53,27 @@ export function PhasePanel({
 
   return (
     <Footer>
-      <View>
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {name}
-        </Text>
-        {preview ? (
-          <Text variant="secondaryStrong" color="primary" aria-live="polite">
-            {editor.describeEdit(preview)}
+      <View className="-mt-1 flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {name}
           </Text>
-        ) : (
-          <Text variant="secondary">
-            {[t(`status.${phase.status}`), note].filter(Boolean).join(' · ')}
-          </Text>
-        )}
+          {preview ? (
+            <Text variant="secondaryStrong" color="primary" aria-live="polite">
+              {editor.describeEdit(preview)}
+            </Text>
+          ) : (
+            <Text variant="secondary">
+              {[t(`status.${phase.status}`), note].filter(Boolean).join(' · ')}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          icon={Ellipsis}
+          color="foreground"
+          label={t('panel.actions', { name })}
+          onPress={() => actions.setSheet('menu')}
+        />
       </View>
       <View className="flex-row flex-wrap items-center gap-2">
         <Stepper
@@ -75,16 +83,7 @@ export function PhasePanel({
           {...DURATION_LIMITS}
           onChange={onChangeDuration}
         />
-        <View className="grow flex-row items-center gap-2">
-          <Button {...statusButtons[phase.status]} isCompact className="grow" />
-          <IconButton
-            isFilled
-            icon={Ellipsis}
-            color="foreground"
-            label={t('panel.actions', { name })}
-            onPress={() => actions.setSheet('menu')}
-          />
-        </View>
+        <Button {...statusButtons[phase.status]} isCompact className="grow" />
       </View>
       <PhaseSheets editor={editor} phase={phase} actions={actions} />
     </Footer>

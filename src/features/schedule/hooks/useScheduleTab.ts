@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { useIsProjectEditable } from '@/shared/sync';
+import { useIsProjectEditable, useRow } from '@/shared/sync';
 
+import { isProjectOpen } from '../domain/projectSchedule';
 import { findPhase, type DatedPhase, type Schedule } from '../domain/schedule';
 import { setPhaseDuration } from '../domain/scheduleEdits';
 import { useScheduleEditor, type ScheduleEditor } from './useScheduleEditor';
@@ -19,13 +20,15 @@ export interface ScheduleTabModel {
   readonly editor: ScheduleEditor;
   /** The schedule that the current drag would produce, or null outside a drag. */
   readonly preview: Schedule | null;
-  /** Undefined when the project is read-only. */
+  /** Undefined when the project is read-only, completed or archived. */
   readonly selection: PhaseSelection | undefined;
 }
 
 export function useScheduleTab(projectId: string): ScheduleTabModel {
   const editor = useScheduleEditor(projectId);
-  const isEditable = useIsProjectEditable(projectId);
+  const project = useRow('project', projectId);
+  const isEditable =
+    useIsProjectEditable(projectId) && project !== undefined && isProjectOpen(project);
   const [selectedPhaseId, selectPhase] = useState<string | null>(null);
   const [previewDays, previewDuration] = useState<number | null>(null);
 

@@ -93,7 +93,7 @@ export function DurationHandle({
         }
         style={[styles.touchTarget, position]}
       >
-        <View className="h-6 w-6 rounded-full border-[3px] border-primary bg-card shadow" />
+        <View className="h-6 w-6 rounded-full border-[3px] border-primary bg-card shadow dark:bg-foreground" />
       </Animated.View>
     </GestureDetector>
   );

@@ -9,7 +9,7 @@ import { Text } from '@/shared/ui';
 import { getStartFraction, listTickDates, type TimelineScale } from '../../domain/timelineScale';
 import { toPercent } from './timelineStyle';
 
-const MAX_TICK_COUNT = 4;
+const MAX_TICK_COUNT = 5;
 
 /** The fraction of the axis that a label is assumed to cover. */
 const LABEL_WIDTH = 0.14;
@@ -46,6 +46,7 @@ export function TimelineAxis({ scale, todayFraction }: TimelineAxisProps): React
         {labels.map(({ start, text, isToday }, index) => (
           <Text
             key={text}
+            maxFontSizeMultiplier={1.2}
             variant={isToday ? 'labelStrong' : 'label'}
             color={isToday ? 'primary' : undefined}
             style={{ width: toPercent((labels[index + 1]?.start ?? 1) - start) }}
