@@ -50,7 +50,10 @@ export interface LocalFiles {
   remove(path: string): Promise<void>;
   /** A URI for `<Image>`, valid until the app restarts. */
   getDisplayUri(path: string): Promise<string>;
-  /** Shows `file` in the system viewer. Resolves to false when no app can open it. */
+  /**
+   * Shows `file` in the system viewer. Resolves to false when no app can open it.
+   * iOS cannot show the viewer while a sheet or a modal screen is open.
+   */
   openDocument(file: LocalFile): Promise<boolean>;
   /** Adds `file` to a multipart body, which axios can then post with `onUploadProgress`. */
   appendToForm(form: FormData, fieldName: string, file: LocalFile): Promise<void>;
