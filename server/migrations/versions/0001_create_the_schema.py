@@ -193,6 +193,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("passkey_user_id_index"), "passkey", ["user_id"], unique=False)
     op.create_table(
+        "subscription",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("subscription_user_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("subscription_pkey")),
+    )
+    op.create_index(op.f("subscription_user_id_index"), "subscription", ["user_id"], unique=False)
+    op.create_table(
         "applied_mutation",
         sa.Column("home_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -318,6 +331,20 @@ def upgrade() -> None:
     op.create_index(
         op.f("project_home_id_revision_index"), "project", ["home_id", "revision"], unique=False
     )
+    op.create_table(
+        "push_token",
+        sa.Column("token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("muted_categories", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_session.id"],
+            name=op.f("push_token_session_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("push_token_pkey")),
+    )
+    op.create_index(op.f("push_token_session_id_index"), "push_token", ["session_id"], unique=False)
     op.create_table(
         "recall_check",
         sa.Column("home_id", sa.Uuid(), nullable=False),
@@ -1485,6 +1512,8 @@ def downgrade() -> None:
     op.drop_index(op.f("reminder_home_id_revision_index"), table_name="reminder")
     op.drop_table("reminder")
     op.drop_table("recall_check")
+    op.drop_index(op.f("push_token_session_id_index"), table_name="push_token")
+    op.drop_table("push_token")
     op.drop_index(op.f("project_home_id_revision_index"), table_name="project")
     op.drop_table("project")
     op.drop_index(op.f("professional_home_id_revision_index"), table_name="professional")
@@ -1493,6 +1522,8 @@ def downgrade() -> None:
     op.drop_index(op.f("board_home_id_revision_index"), table_name="board")
     op.drop_table("board")
     op.drop_table("applied_mutation")
+    op.drop_index(op.f("subscription_user_id_index"), table_name="subscription")
+    op.drop_table("subscription")
     op.drop_index(op.f("passkey_user_id_index"), table_name="passkey")
     op.drop_table("passkey")
     op.drop_table("mailbox")

@@ -1,0 +1,39 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { ApiError } from '@/shared/api';
+import { useServices } from '@/shared/ports';
+import { useIsOnline } from '@/shared/sync';
+
+import { useRedeemEntitlement } from './useAccountPlan';
+
+/**
+ * Sends the store's current subscription to the server at launch, on reconnect and on foreground.
+ * That delivers a renewal, and a purchase whose first verification request failed.
+ */
+export function useEntitlementSync(): void {
+  const { billing, clock, lifecycle, crashReports } = useServices();
+  const isOnline = useIsOnline();
+  const redeemEntitlement = useRedeemEntitlement();
+  const redeemedToken = useRef<string | null>(null);
+
+  const syncEntitlement = useEffectEvent(async () => {
+    try {
+      const entitlement = await billing.currentEntitlement();
+      if (!entitlement || entitlement.expiresAt <= clock.now()) return;
+      if (entitlement.purchaseToken === redeemedToken.current) return;
+      await redeemEntitlement(entitlement);
+      redeemedToken.current = entitlement.purchaseToken;
+    } catch (error) {
+      // A failed request is repeated at the next trigger, and Restore explains a refusal.
+      if (!(error instanceof ApiError)) crashReports.recordError(error as Error);
+    }
+  });
+
+  useEffect(() => {
+    if (!isOnline) return undefined;
+    void syncEntitlement();
+    return lifecycle.subscribe(isInForeground => {
+      if (isInForeground) void syncEntitlement();
+    });
+  }, [isOnline, lifecycle]);
+}
