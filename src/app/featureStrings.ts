@@ -7,6 +7,7 @@ import { deliveriesStrings } from '@/features/deliveries';
 import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
 import { itemDetailStrings } from '@/features/item-detail';
+import { plansStrings } from '@/features/plans';
 import { projectWorkspaceStrings } from '@/features/project-workspace';
 import { projectsStrings } from '@/features/projects';
 import { roomsStrings } from '@/features/rooms';
@@ -26,6 +27,7 @@ export const featureStrings = {
   forecast: forecastStrings,
   homes: homesStrings,
   itemDetail: itemDetailStrings,
+  plans: plansStrings,
   projectWorkspace: projectWorkspaceStrings,
   projects: projectsStrings,
   rooms: roomsStrings,

@@ -4,6 +4,7 @@ import { deliveriesRoutes } from '@/features/deliveries';
 import { forecastRoutes } from '@/features/forecast';
 import { homesRoutes } from '@/features/homes';
 import { itemDetailRoutes } from '@/features/item-detail';
+import { plansRoutes } from '@/features/plans';
 import { projectWorkspaceRoutes } from '@/features/project-workspace';
 import { projectsRoutes } from '@/features/projects';
 import { roomsRoutes } from '@/features/rooms';
@@ -18,6 +19,7 @@ export const featureRoutes = {
   ...forecastRoutes,
   ...homesRoutes,
   ...itemDetailRoutes,
+  ...plansRoutes,
   ...projectWorkspaceRoutes,
   ...projectsRoutes,
   ...roomsRoutes,
