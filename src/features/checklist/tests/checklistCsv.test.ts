@@ -66,6 +66,9 @@ describe('layout', () => {
     ['tabs', 'quantity\tname\n2\tTile', 2],
     ['a byte order mark', '\ufeff"name",quantity\nTile,2', 2],
     ['mixed line endings and blank rows', 'name,quantity\r\n,\r \nTile,2\n\n', 4],
+    ['numbered lines', 'Item,Description,Qty\n1,Tile,2', 2],
+    ['product codes', 'Item #,Description,Qty\nA-17,Tile,2', 2],
+    ['quantities headed Units', 'Item,Units\nTile,2', 2],
     ['a repeated header', 'name,quantity\nname,quantity\nTile,2', 3],
     ['Markdown fences', '```csv\nname,quantity\nTile,2\n```', 3],
   ])('reads a file with %s', (_description, text, rowNumber) => {
@@ -212,6 +215,7 @@ describe('row errors', () => {
     ['extraCells', 'Tile,2,each,$1,299.50'],
     ['conflictingUnit', 'Tile,2 boxes,sq ft,'],
     ['totalRow', 'Total,,,450'],
+    ['totalRow', 'Kitchen subtotal,,,450'],
   ])('reports %s', (reason, line) => {
     expect(parseText(`name,quantity,unit,estCost\n${line}`).errors).toMatchObject([
       { rowNumber: 2, reason },

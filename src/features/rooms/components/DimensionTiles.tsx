@@ -25,7 +25,7 @@ export function DimensionTiles({ room, isReadOnly, onEdit }: DimensionTilesProps
     { field: 'openingsSqFt' as const, value: format.area(room.openingsSqFt) },
   ];
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <View className="flex-row flex-wrap gap-1">
       {tiles.map(({ field, value }) => {
         const text = value ?? t(isReadOnly ? 'detail.notSet' : 'detail.add');
         return (

@@ -36,7 +36,7 @@ export function ItemCalculationSection({ itemId }: { itemId: string }): ReactNod
           tone="warning"
           icon={TriangleAlert}
           title={t('linked.short', { quantity: describeQuantity(shortfall) })}
-          message={t(source === 'ordered' ? 'item.orderedShort' : 'item.manualShort', {
+          message={t(`item.shortfall.${source}`, {
             quantity: describeQuantity(item),
           })}
         />

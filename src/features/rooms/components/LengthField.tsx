@@ -42,7 +42,6 @@ export function LengthField({ control, name, shouldFocus }: LengthFieldProps): R
           <NumberField
             label={t('form.inches')}
             aria-label={t('form.inchesOf', { label })}
-            suffix={t('form.inchUnit')}
             decimalCount={ENTRY_DECIMAL_COUNT}
             value={value.inches}
             onChange={inches => onChange({ ...value, inches })}

@@ -11,9 +11,9 @@ import type { CalculatorInputs } from '../domain/itemQuantity';
 import { computeFloorArea, type RoomDimensions } from '../domain/roomAreas';
 import { RoomShape } from './RoomShape';
 
-const CANVAS = { width: 330, height: 168 };
+const CANVAS = { width: 330, height: 136 };
 // The margins hold the labels.
-const FRAME = { x: 68, y: 6, width: 194, height: 150 };
+const FRAME = { x: 68, y: 2, width: 194, height: 124 };
 
 const LABELS = [
   { field: 'lengthFt', offsetX: -8, offsetY: 17, textAnchor: 'end' },

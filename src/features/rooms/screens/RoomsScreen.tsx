@@ -21,10 +21,12 @@ export function RoomsScreen(): ReactNode {
         {hasRooms ? (
           <View className="-m-1.5 flex-row flex-wrap">
             {entries.map(entry => (
-              <View key={entry.room.id} className="w-1/2 min-w-[8.5rem] p-1.5">
+              <View key={entry.room.id} className="w-1/2 min-w-[8.5rem] grow p-1.5">
                 <RoomTile entry={entry} onPress={() => openRoom(entry.room.id)} />
               </View>
             ))}
+            {/* Keeps the tile of an incomplete last row from growing. */}
+            <View className="w-1/2" />
           </View>
         ) : (
           <EmptyState

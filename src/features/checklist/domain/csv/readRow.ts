@@ -20,6 +20,7 @@ import type { CsvRecord } from './splitRecords';
 
 const DEFAULT_QUANTITY = { quantity: 1, unit: '' };
 const TOTAL_PATTERN = /^(?:(?:grand|sub|project|estimated)[ -]?)?(?:totals?|sum)(?: cost)?:?$/i;
+const GROUP_TOTAL_PATTERN = /\b(?:sub)?total\b/i;
 
 export interface RowContext {
   table: CsvTable;
@@ -95,7 +96,10 @@ function readValues(
 
 function isTotalRow(cells: readonly string[], getCell: CellGetter): boolean {
   const label = getCell('name') || (cells.find(Boolean) ?? '');
-  return TOTAL_PATTERN.test(label) && !getCell('status') && !getCell('unit');
+  // "Kitchen subtotal" has no quantity, unlike a product such as "Total Wall stucco".
+  const hasTotalLabel =
+    TOTAL_PATTERN.test(label) || (GROUP_TOTAL_PATTERN.test(label) && !getCell('quantity'));
+  return hasTotalLabel && !getCell('status') && !getCell('unit');
 }
 
 export function readRow(

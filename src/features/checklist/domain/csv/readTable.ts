@@ -11,6 +11,8 @@ const SEPARATOR_LINE_PATTERN = /^"?sep=."?\n/i;
 // A list copied from a chat or a README keeps the Markdown fences around it.
 const CODE_FENCE_PATTERN = /^```\w*$/;
 
+const LINE_NUMBER_PATTERN = /^[\d.]+$/;
+
 interface CsvHeader {
   delimiter: string;
   header: CsvRecord;
@@ -45,6 +47,21 @@ function isDataRecord({ rowNumber, cells }: CsvRecord, header: CsvRecord): boole
   return rowNumber > header.rowNumber && !isRepeatedHeader && !isCodeFence;
 }
 
+/** A contractor's estimate often numbers its lines under `Item` and names them under `Description`. */
+function skipLineNumberColumn(table: CsvTable): CsvTable {
+  const nameIndex = table.columnIndexes.name ?? 0;
+  const columnIndexes = matchHeader(
+    table.header.cells.map((cell, index) => (index === nameIndex ? '' : cell)),
+  );
+  const numberedRecords = table.records.filter(({ cells }) =>
+    LINE_NUMBER_PATTERN.test(cells[nameIndex] ?? ''),
+  );
+  const isLineNumberColumn = numberedRecords.length > table.records.length / 2;
+  return isLineNumberColumn && columnIndexes.name !== undefined
+    ? { ...table, columnIndexes }
+    : table;
+}
+
 /** Returns null when no row names a `name` column. Reading stops soon after `maximumRowCount` rows. */
 export function readTable(source: string, maximumRowCount: number): CsvTable | null {
   // The server cannot store the NUL character.
@@ -61,5 +78,5 @@ export function readTable(source: string, maximumRowCount: number): CsvTable | n
   const records = splitRecords(text, delimiter, 2 * maximumRowCount).filter(record =>
     isDataRecord(record, header),
   );
-  return { ...match, records };
+  return skipLineNumberColumn({ ...match, records });
 }
