@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { RowSyncMarker } from '@/features/sync-status';
 import { Badge, Text } from '@/shared/ui';
 
 import { computeDiagramGeometry } from '../domain/diagramGeometry';
@@ -45,6 +46,7 @@ export function RoomTile({
       <View className="flex-row flex-wrap gap-1.5">
         {areaText && <Badge label={areaText} />}
         {badge && <Badge {...badge} />}
+        <RowSyncMarker rowId={room.id} />
       </View>
     </Pressable>
   );
