@@ -72,3 +72,8 @@ textarea:focus {
 .framed body > div[style*='safe-area-inset-top'] {
   padding: 50px 0 28px !important;
 }
+
+/* react-native-web colors an active switch's thumb teal. On a phone it stays white. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #ffffff !important;
+}
