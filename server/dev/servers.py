@@ -11,11 +11,13 @@ from dev.mail_sink import MailSink
 from dev.purchase_verifier import FakePurchaseVerifier
 from dev.push_sender import FakePushSender
 from dev.router import create_dev_router
+from dev.sample_mail import create_sample_mail_router
 from dev.settings import DevSettings
 from newel.adapters.smtp_mail_sender import SmtpMailSender
 from newel.adapters.system_clock import SystemClock
 from newel.app import create_app
 from newel.bootstrap import open_context
+from newel.mailbox.smtp import start_smtp_server
 from newel.ports import Ports
 from newel.worker import run_worker
 
@@ -36,6 +38,7 @@ async def run_servers(settings: DevSettings) -> None:
 
     app = create_app(settings, ports)
     app.include_router(create_dev_router(mail_sink, storage))
+    app.include_router(create_sample_mail_router(settings.smtp_port))
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.preview_origins,
@@ -53,6 +56,7 @@ async def run_servers(settings: DevSettings) -> None:
     async with AsyncExitStack() as stack:
         context = await stack.enter_async_context(open_context(settings, ports))
         stack.callback((await mail_sink.start_server(settings.mail_sink_port)).close)
+        stack.callback((await start_smtp_server(context, "127.0.0.1", settings.smtp_port)).close)
         worker_task = asyncio.create_task(run_worker(context))
         stack.push_async_callback(asyncio.wait, [worker_task])
         stack.callback(worker_task.cancel)

@@ -64,7 +64,6 @@ def create_unbound_app() -> FastAPI:
         title="Newel",
         version=version("newel"),
         lifespan=_manage_lifespan,
-        max_body_size=DEFAULT_MAX_BODY_BYTES,
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
         generate_unique_id_function=lambda route: route.name,
         docs=None,
@@ -73,7 +72,8 @@ def create_unbound_app() -> FastAPI:
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(RequestLogMiddleware)
     for module in _ROUTER_MODULES:
-        app.include_router(module.router)
+        # A limit on the app itself would answer outside the middleware, in plain text.
+        app.include_router(module.router, max_body_size=DEFAULT_MAX_BODY_BYTES)
     return app
 
 

@@ -13,6 +13,9 @@ def describe_exception(logger: WrappedLogger, method_name: str, event: EventDict
     exception_info = event.pop("exc_info", None)
     error = exception_info[1] if isinstance(exception_info, tuple) else sys.exception()
     if exception_info and error is not None:
+        if record := event.get("_record"):
+            # A library formats the exception's text into its message, so keep the template.
+            event["event"] = str(record.msg)
         event["error_type"] = type(error).__qualname__
         event["stack"] = [
             f"{frame.filename}:{frame.lineno} {frame.name}"

@@ -2,13 +2,16 @@
 
 import asyncio
 import signal
+import ssl
 from collections.abc import Coroutine
 from contextlib import suppress
+from pathlib import Path
 from typing import Annotated, Any
 
 import typer
 import uvicorn
 
+from newel.mailbox.smtp import start_smtp_server
 from newel.migration import migrate_database
 from newel.production import ProductionSettings, open_production_context
 from newel.settings import DatabaseSettings, load_settings
@@ -51,6 +54,30 @@ def serve_api(
 def serve_worker() -> None:
     """Run background and cron jobs."""
     _run_until_signal(_serve_worker(load_settings(ProductionSettings)))
+
+
+@commands.command("serve-smtp")
+def serve_smtp(
+    host: str = "127.0.0.1",
+    port: int = 2525,
+    certificate: Annotated[
+        Path | None,
+        typer.Option(exists=True, help="A PEM file with a key and its chain. Enables STARTTLS."),
+    ] = None,
+) -> None:
+    """Receive the mail that users forward to their mailbox."""
+    tls_context = None
+    if certificate:
+        tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+        tls_context.load_cert_chain(certificate)
+    _run_until_signal(_serve_smtp(load_settings(ProductionSettings), host, port, tls_context))
+
+
+async def _serve_smtp(
+    settings: ProductionSettings, host: str, port: int, tls_context: ssl.SSLContext | None
+) -> None:
+    async with open_production_context(settings) as context:
+        await (await start_smtp_server(context, host, port, tls_context)).serve_forever()
 
 
 async def _serve_worker(settings: ProductionSettings) -> None:
