@@ -1,8 +1,6 @@
 from uuid import UUID
 
-from arq import cron
-
-from newel.jobs import CronJob, Job, JobContext, get_app_context
+from newel.jobs import CronJob, Job, JobContext, create_cron_job, get_app_context
 from newel.mailbox.processing import list_stalled_ids, process_message
 from newel.transaction import open_transaction
 
@@ -21,5 +19,5 @@ async def requeue_stalled_messages(job_context: JobContext) -> None:
 
 JOBS: list[Job] = [process_inbound_message, requeue_stalled_messages]
 CRON_JOBS: list[CronJob] = [
-    cron(requeue_stalled_messages, second=set(range(0, 60, REQUEUE_INTERVAL_SECONDS)))
+    create_cron_job(requeue_stalled_messages, second=set(range(0, 60, REQUEUE_INTERVAL_SECONDS)))
 ]

@@ -27,7 +27,7 @@ export interface MailboxViewModel {
   replaceAddress: () => Promise<void>;
 }
 
-function useUpdatedText(updatedAt: number, isOnline: boolean): string | undefined {
+function useUpdatedText(updatedAt: number): string | undefined {
   const { t } = useTranslation('mailbox');
   const formatters = useFormatters();
   const [, rerender] = useReducer((count: number) => count + 1, 0);
@@ -38,7 +38,7 @@ function useUpdatedText(updatedAt: number, isOnline: boolean): string | undefine
   if (updatedAt === 0) return undefined;
   // TanStack Query stamps `updatedAt` with the system clock, not the clock port.
   const time = formatters.elapsedTime(updatedAt, Date.now());
-  return t(isOnline ? 'updated' : 'updatedOffline', { time });
+  return t('updated', { time });
 }
 
 export function useMailboxScreen(): MailboxViewModel {
@@ -58,7 +58,7 @@ export function useMailboxScreen(): MailboxViewModel {
   return {
     mailbox: pages.data && summary.data,
     entries,
-    subtitle: useUpdatedText(pages.dataUpdatedAt, isOnline),
+    subtitle: useUpdatedText(pages.dataUpdatedAt),
     hasFailed: summary.isError || pages.isError,
     isOnline,
     isLoadingMore: pages.isFetchingNextPage,

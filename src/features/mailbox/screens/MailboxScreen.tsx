@@ -4,6 +4,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HomeGate } from '@/features/homes';
+import { SyncIndicator } from '@/features/sync-status';
 import {
   Banner,
   EmptyState,
@@ -96,7 +98,10 @@ export function MailboxScreen(): ReactNode {
           </>
         )}
       </TabHeader>
-      <MailboxContent model={model} />
+      <SyncIndicator />
+      <HomeGate>
+        <MailboxContent model={model} />
+      </HomeGate>
       {help.isOpen && model.mailbox && (
         <Sheet title={t('help.title')} onClose={help.close}>
           <ForwardingSteps email={model.mailbox.verifiedSender} />

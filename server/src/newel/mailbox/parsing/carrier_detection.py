@@ -8,7 +8,8 @@ from newel.mailbox.parsing.types import Document
 
 URL_HOST = re.compile(r"https?://([\w.-]{1,200})")
 CARRIER_LABEL = re.compile(
-    r"\b(?:carrier|courier|(?:ship\w*|sent|deliver\w+|d[ei]spatched|way) (?:via|with|by|through)"
+    r"\b(?:carrier|courier|(?:ship\w*|sent|deliver\w+|d[ei]spatched|way|track) "
+    r"(?:via|with|by|through)"
     r"|(?:shipping|delivery) (?:method|partner|company|service)|via|picked up by|handed \w+ to)\b"
     r"[\s:]{1,3}(?P<value>.{2,50})|(?P<prefix>.{2,30})\b(?:tracking|pro) ?(?:number|no|#|id|:)",
     re.IGNORECASE,

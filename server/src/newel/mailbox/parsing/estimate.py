@@ -27,6 +27,7 @@ TOPIC = re.compile(
       | ends|pay\w*|charged?|balance|invoice|warranty|call\w*|contact\w*|open|hours|respond|reply
       | cancel\w*|h[eo]ld|report|inspect\w*|claims?|notify|(?:pick\s(?:it\s|them\s)?up|collect)
         [^.]{0,25}\b(?:by|before|within|until)|measure\w*|template|as\sof|sent\b|allow
+      | available\s(?:starting|from)
       )
     | (?P<arrival>
         deliver\w*|redeliver\w*|arriv\w*|eta\b|edd\b|get\s(?:it|them|your)|receive\s(?:it|them|your)
@@ -41,7 +42,7 @@ TOPIC = re.compile(
 )
 # These imply an arrival when the sentence names no topic.
 EXPECTATION = re.compile(
-    r"\b(?:expect\w*|estimated?|due|(?:re)?scheduled|pushed|moved|delayed|postponed)\b",
+    r"\b(?:expect\w*|est|estimated?|due|(?:re)?scheduled|pushed|moved|delayed|postponed)\b",
     re.IGNORECASE,
 )
 REVISION = re.compile(

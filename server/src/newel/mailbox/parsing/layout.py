@@ -38,8 +38,14 @@ MIN_CONTENT_LENGTH = 80
 def simplify_layout(text: str) -> str:
     trailer = TRAILER_HEADING.search(text, MIN_CONTENT_LENGTH)
     content = text[: trailer.start()] if trailer else text
-    content = PROGRESS_BAR.sub("", NUMBERED_STEP.sub("", content))
+    content = PROGRESS_BAR.sub(_keep_delivery_date, NUMBERED_STEP.sub("", content))
     return "\n".join(_pair_columns([line.split("\t") for line in content.splitlines() if line]))
+
+
+def _keep_delivery_date(progress_bar: re.Match[str]) -> str:
+    """The date under a progress bar's last step is the estimate, and no proof of delivery."""
+    last_step = re.search(r"delivered\W+(\w[^\n]*)", progress_bar[0], re.IGNORECASE)
+    return f"Delivery: {last_step[1]}" if last_step else ""
 
 
 def _pair_columns(rows: list[list[str]]) -> list[str]:

@@ -18,13 +18,17 @@ PUNCTUATION = str.maketrans(
 QUOTE_PREFIX = re.compile(r"^[> \t]+")
 DECORATION = re.compile(r"\*+|\[(?:image|cid):[^\]]{0,200}\]")
 # Spaces between single digits are letter-spacing, not columns.
+DOT_LEADER = re.compile(r" ?\.{4,} ?")
 COLUMN_GAP = re.compile(r" *\t[ \t]*|(?<! \d) {3,}|(?<= \d) {3,}(?!\d | )")
 # A hard-wrapped line continues when it ends with a word that cannot end a sentence.
 CONTINUING_END = re.compile(
     r"\b(?:a|an|and|are|as|be|been|between|by|for|from|has|have|if|is|not|of|on|once|the|to"
     r"|until|was|when|will|your)$"
 )
-SENTENCE_END = re.compile(r"(?<=[.!?])\s+(?=[A-Z\"'])")
+TRAILING_WEEKDAY = re.compile(r"\b(?:mon|tues|wednes|thurs|fri|satur|sun)day,?$", re.IGNORECASE)
+SENTENCE_END = re.compile(
+    r"(?<=[.!?])(?<![Ee]st\.)(?<![Nn]o\.)(?<![ap]\.m\.)(?<!pprox\.)\s+(?=[A-Z\"'])"
+)
 
 WRAP_WIDTH = 60
 
@@ -37,7 +41,7 @@ def normalize_text(text: str) -> str:
     for raw_line in text.splitlines():
         line = unicodedata.normalize("NFKC", raw_line.strip()[:MAX_LINE_LENGTH])
         line = DECORATION.sub("", QUOTE_PREFIX.sub("", line.translate(PUNCTUATION)))
-        cells = (" ".join(cell.split()) for cell in COLUMN_GAP.split(line))
+        cells = (" ".join(cell.split()) for cell in COLUMN_GAP.split(DOT_LEADER.sub(": ", line)))
         line = "\t".join(cell for cell in cells if cell)
         if any(character.isalnum() for character in line):
             lines.append(line[:MAX_LINE_LENGTH])
@@ -65,5 +69,7 @@ def split_sentences(text: str) -> list[str]:
 def _is_continuation(previous_line: str, line: str) -> bool:
     if len(previous_line) > MAX_LINE_LENGTH or previous_line.endswith((".", "!", "?")):
         return False
+    if TRAILING_WEEKDAY.search(previous_line[-12:]) and re.fullmatch(r"[\w ,./-]{0,20}\d\w*", line):
+        return True
     is_wrapped_number = len(previous_line) > WRAP_WIDTH and line[0].isdigit()
     return line[0].islower() or is_wrapped_number or bool(CONTINUING_END.search(previous_line))

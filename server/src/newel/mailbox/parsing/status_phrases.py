@@ -28,6 +28,7 @@ STATEMENTS: dict[OrderStatus, re.Pattern[str]] = {
         rf"{WE_HAVE}(?:had to cancel|cancell?ed|must cancel|need to cancel)",
         r"\b(?:we(?:'re| are) cancell?ing|had to (?:be cancell?ed|cancel)|you(?:'ve)? cancell?ed)",
         rf"\b{GOODS}(?:\(s\))?{REFERENCE} {ADVERB}cancell?ed",
+        r"\bcancell?ed (?:this|your|the) (?:\S+ )?(?:order|item)",
         rf"^cancell?ed(?::| -| {GOODS})|{STATUS_LABEL}cancell?ed",
         r"\bcancell?ation (?:confirm\w+|notice|notification|of (?:your )?(?:order|item))",
         r"\bcancell?ation (?:request )?(?:is|was|has been) "
@@ -53,6 +54,9 @@ STATEMENTS: dict[OrderStatus, re.Pattern[str]] = {
         r"\b(?:later|longer) than (?:we )?(?:originally |first )?(?:expected|planned|anticipated"
         r"|estimated|promised|scheduled|quoted|hoped)|\barriv(?:e|ing) late\b",
         rf"{WE_HAVE}(?:(?:had|need|have) to )?(?:reschedule|postpone|push(?:ed)? back)",
+        r"\bpush(?:es|ed|ing) (?:\w+ ){0,3}(?:back|out)\b|\b(?:damaged|lost) in "
+        r"(?:transit|shipping)",
+        r"\b(?:won't|will not|can't|cannot) (?:be able to )?(?:make|meet) (?:the|your|our)\b",
         r"\b(?:has|have) (?:delayed|slipped|pushed)\b|\bexperiencing delays (?:with|on) your\b",
         r"\b(?:won't|will not|no longer) (?:be )?(?:arriv|ship|ready|delivered)\w* "
         r"(?:on|by|as|until|in time)",
@@ -98,8 +102,8 @@ STATEMENTS: dict[OrderStatus, re.Pattern[str]] = {
         r"(?:confirm(?:ation|ed)|acknowledge?ment|received|placed)",
         rf"\b(?:order|purchase)\b.{{0,40}}(?:{PERFECT_PASSIVE}|\bis {ADVERB})"
         r"(?:received|placed|confirmed|accepted|submitted|in production|being "
-        r"(?:processed|prepared))",
-        rf"{WE_HAVE}(?:received|got|have) your (?:\S+ ){{0,3}}order|^ordered:",
+        r"(?:processed|prepared|packed))",
+        rf"{WE_HAVE}(?:received|got|have) your (?:\S+ ){{0,3}}order(?! cancel)|^ordered:",
         r"\b(?:confirmation of|confirming|processing|preparing|working on) your (?:\S+ ){0,3}order",
     ),
 }
@@ -111,7 +115,8 @@ HINTS: dict[OrderStatus, re.Pattern[str]] = {
         rf"\b(?:new|revised|updated|changed?(?: to| in)?(?: your)?) (?:\w+ ){{0,2}}{ARRIVAL_DATE}",
         rf"\b{ARRIVAL_DATE}.{{0,60}} (?:changed|moved|been (?:updated|revised))|\b"
         r"(?:new|revised) eta\b",
-        r"^delayed\W*$|\bnow (?:arriving|expected|estimated)\b|\bis (?:\w+ )?out of stock\b",
+        r"^delayed\W*$|\bnow (?:arriv|expect|estimat|due\b|scheduled|be delivered|ship\b)|\bis "
+        r"(?:\w+ )?out of stock\b",
     ),
     OrderStatus.DELIVERED: _compile_alternatives(r"^delivered\W*$|^signed (?:for )?by\b"),
     OrderStatus.SHIPPED: _compile_alternatives(r"^(?:shipped|d[ei]spatched)\W*$"),
@@ -131,6 +136,7 @@ CONDITION = _compile_alternatives(
 # The same, but only since the last comma: "We could not verify it, and it was cancelled."
 NEGATION_OR_MODAL = _compile_alternatives(
     r"\b(?:may|might|could|can|avoid|prevent|no|never|not|sometimes|occasionally|any)\b",
+    r"\b(?:almost|possible|potential|some (?:orders|shipments|deliveries|carriers))\b",
     r"\b(?:will|'ll) (?:\w+ ){0,2}(?:e-?mail|send|receive|get|notify|let|text|contact|call)\b",
     r"\b(?:has|have|was|were|is|are)n't\b|\b(?:orders|items|products) (?:that|which) $",
 )

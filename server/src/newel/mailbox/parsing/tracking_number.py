@@ -30,11 +30,12 @@ NUMBER = r"(?-i:[0-9A-Z]+(?:(?: - |[ -])(?:[0-9A-Z]{0,3}\d[0-9A-Z]*|[0-9A-Z]{1,3
 LABELS = (
     rf"(?:tracking|\bpro\b|(?:air ?)?waybill|\bawb\b|consignment)(?: ?/ ?\w+)?"
     rf"(?: {NUMBER_WORD}| ?#| info\w*| details)?",
+    r"\btrack(?: [a-z]+){0,3}(?=:)|"
     rf"(?:parcel|package|shipment|freight bill|bill of lading|\bbol\b|barcode) ?{NUMBER_WORD}",
 )
 LABELLED_NUMBERS = tuple(
     re.compile(
-        rf"{label}(?: for [\w ]{{1,25}}?)?(?: is| are)?[\s:#(-]{{0,5}}"
+        rf"(?:{label})(?: for [\w ]{{1,25}}?)?(?: is| are)?[\s:#(-]{{0,5}}"
         rf"(?:(?:{CARRIER_NAME})(?: [a-z]+){{0,2}}[\s:#)-]{{1,4}})?(?P<number>{NUMBER})(?![a-z])",
         re.IGNORECASE,
     )
