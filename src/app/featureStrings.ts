@@ -7,6 +7,7 @@ import { deliveriesStrings } from '@/features/deliveries';
 import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
 import { itemDetailStrings } from '@/features/item-detail';
+import { mailboxStrings } from '@/features/mailbox';
 import { plansStrings } from '@/features/plans';
 import { projectWorkspaceStrings } from '@/features/project-workspace';
 import { projectsStrings } from '@/features/projects';
@@ -27,6 +28,7 @@ export const featureStrings = {
   forecast: forecastStrings,
   homes: homesStrings,
   itemDetail: itemDetailStrings,
+  mailbox: mailboxStrings,
   plans: plansStrings,
   projectWorkspace: projectWorkspaceStrings,
   projects: projectsStrings,

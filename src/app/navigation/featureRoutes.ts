@@ -4,6 +4,7 @@ import { deliveriesRoutes } from '@/features/deliveries';
 import { forecastRoutes } from '@/features/forecast';
 import { homesRoutes } from '@/features/homes';
 import { itemDetailRoutes } from '@/features/item-detail';
+import { mailboxRoutes } from '@/features/mailbox';
 import { plansRoutes } from '@/features/plans';
 import { projectWorkspaceRoutes } from '@/features/project-workspace';
 import { projectsRoutes } from '@/features/projects';
@@ -19,6 +20,7 @@ export const featureRoutes = {
   ...forecastRoutes,
   ...homesRoutes,
   ...itemDetailRoutes,
+  ...mailboxRoutes,
   ...plansRoutes,
   ...projectWorkspaceRoutes,
   ...projectsRoutes,
