@@ -4,11 +4,13 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeOverviewScreen } from '@/features/dashboard';
+import { MailboxScreen, useMailboxAttentionCount } from '@/features/mailbox';
 import { RoomsScreen } from '@/features/rooms';
 import type { IconComponent } from '@/shared/ui';
 
@@ -37,6 +39,7 @@ export function MainTabs(
   _props: StaticScreenProps<NavigatorScreenParams<TabParamList> | undefined>,
 ): ReactNode {
   const { t } = useTranslation();
+  const attentionCount = useMailboxAttentionCount();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
@@ -46,6 +49,16 @@ export function MainTabs(
         name="Home"
         component={HomeOverviewScreen}
         options={createTabOptions(t('tabs.home'), House)}
+      />
+      <Tabs.Screen
+        name="Mailbox"
+        component={MailboxScreen}
+        options={{
+          ...createTabOptions(t('tabs.mailbox'), Inbox),
+          tabBarBadge: attentionCount,
+          tabBarAccessibilityLabel:
+            attentionCount > 0 ? t('tabs.mailboxWithCount', { count: attentionCount }) : undefined,
+        }}
       />
       <Tabs.Screen
         name="Rooms"
