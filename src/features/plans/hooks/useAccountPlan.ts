@@ -1,10 +1,8 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { toCalendarDate, type CalendarDate } from '@/shared/domain/calendarDate';
 import type { Entitlement } from '@/shared/ports';
-import { useApi, useSyncEngine } from '@/shared/sync';
-
-const PROFILE_KEY = ['profile'];
+import { PROFILE_QUERY_KEY, useApi, useProfile, useSyncEngine } from '@/shared/sync';
 
 export interface AccountPlan {
   isPaid: boolean;
@@ -14,8 +12,7 @@ export interface AccountPlan {
 
 /** The signed-in user's own plan. Null until it has been fetched once. */
 export function useAccountPlan(): AccountPlan | null {
-  const api = useApi();
-  const { data: profile } = useQuery({ queryKey: PROFILE_KEY, queryFn: () => api.get('/me') });
+  const { data: profile } = useProfile();
   if (!profile) return null;
   return {
     isPaid: profile.plan === 'paid',
@@ -30,7 +27,7 @@ export function useRedeemEntitlement(): (entitlement: Entitlement) => Promise<vo
   const engine = useSyncEngine();
   return async ({ purchaseToken }) => {
     const profile = await api.post('/purchases', { body: { purchaseToken } });
-    queryClient.setQueryData(PROFILE_KEY, profile);
+    queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
     await engine.syncNow();
   };
 }
