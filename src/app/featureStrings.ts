@@ -8,6 +8,7 @@ import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
 import { itemDetailStrings } from '@/features/item-detail';
 import { mailboxStrings } from '@/features/mailbox';
+import { notificationsStrings } from '@/features/notifications';
 import { plansStrings } from '@/features/plans';
 import { projectWorkspaceStrings } from '@/features/project-workspace';
 import { projectsStrings } from '@/features/projects';
@@ -29,6 +30,7 @@ export const featureStrings = {
   homes: homesStrings,
   itemDetail: itemDetailStrings,
   mailbox: mailboxStrings,
+  notifications: notificationsStrings,
   plans: plansStrings,
   projectWorkspace: projectWorkspaceStrings,
   projects: projectsStrings,
