@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { NotificationEffects } from '@/features/notifications';
+import { useEntitlementSync, usePaywallOnRefusal } from '@/features/plans';
 import { useIsSignedIn } from '@/shared/sync';
 
 import { useIncomingLinks } from './useIncomingLinks';
@@ -7,6 +9,8 @@ import { useIncomingLinks } from './useIncomingLinks';
 /** Runs the work that continues on every screen while a user is signed in. */
 function SignedInEffects(): null {
   useIncomingLinks();
+  usePaywallOnRefusal();
+  useEntitlementSync();
   return null;
 }
 
@@ -15,6 +19,7 @@ export function RootLayout({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       {children}
+      <NotificationEffects />
       {isSignedIn && <SignedInEffects />}
     </>
   );

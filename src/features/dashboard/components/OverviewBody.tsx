@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { PasskeyOffer } from '@/features/auth';
 import { DeliveriesSection } from '@/features/deliveries';
 import { ForecastBanners, OrderNextSection } from '@/features/forecast';
+import { LapseBanner } from '@/features/plans';
 import { PastProjectsSection, ProjectTile } from '@/features/projects';
 import { ScrollBody } from '@/shared/ui';
 
@@ -18,6 +19,7 @@ export function OverviewBody(): ReactNode {
   return (
     <>
       <ScrollBody hasFloatingButton={hasShortcuts} onRefresh={refresh}>
+        <LapseBanner />
         <ForecastBanners />
         {openProjects.map(project => (
           <ProjectTile key={project.id} project={project} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LapseBanner } from '@/features/plans';
 import { ProjectMenuButton } from '@/features/projects';
 import { SyncIndicator } from '@/features/sync-status';
 import { MissingRowScreen, Screen, StackHeader, TabStrip } from '@/shared/ui';
@@ -25,6 +26,7 @@ export function ProjectWorkspaceScreen({
       </StackHeader>
       <TabStrip label={t('tabsLabel')} options={tabs} value={selectedTab} onChange={selectTab} />
       <SyncIndicator />
+      <LapseBanner projectId={project.id} className="px-gutter pt-3" />
       <View className="flex-1">
         <TabContent key={project.id} projectId={project.id} />
       </View>

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountSection, AppearanceSection, HomeSection, ProfileSection } from '@/features/account';
 import { PasskeysSection } from '@/features/auth';
+import { NotificationSettingsSection } from '@/features/notifications';
+import { PlanSettingsSection } from '@/features/plans';
 import { SyncStatusRow } from '@/features/sync-status';
 import { CardList, Screen, ScrollBody, Section, StackHeader } from '@/shared/ui';
 
@@ -13,7 +15,9 @@ export function SettingsScreen(): ReactNode {
       <StackHeader title={t('title')} />
       <ScrollBody>
         <ProfileSection />
+        <PlanSettingsSection />
         <HomeSection />
+        <NotificationSettingsSection />
         <AppearanceSection />
         <PasskeysSection />
         <Section title={t('sync')}>
