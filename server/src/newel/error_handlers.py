@@ -7,6 +7,8 @@ from uuid import UUID
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
+from starlette.types import Scope
 
 from newel.errors import ApiError, ErrorBody
 
@@ -17,6 +19,12 @@ def build_error_response(
     status_code: int, body: ErrorBody, headers: Mapping[str, str] | None = None
 ) -> Response:
     return Response(body.model_dump_json(by_alias=True), status_code, headers, "application/json")
+
+
+def build_body_limit_response(scope: Scope) -> Response:
+    message = f"the body exceeds {scope.get(MAX_BODY_SIZE_SCOPE_KEY)} bytes"
+    body = ErrorBody(code="too_large", message=message)
+    return build_error_response(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, body)
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -41,6 +49,8 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> Response:
+        if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+            return build_body_limit_response(request.scope)
         body = ErrorBody(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
         return build_error_response(error.status_code, body, error.headers)
 

@@ -8,10 +8,9 @@ import structlog
 from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.datastructures import Headers
-from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from newel.error_handlers import build_error_response
+from newel.error_handlers import build_body_limit_response, build_error_response
 from newel.errors import ErrorBody
 
 logger = structlog.get_logger()
@@ -74,9 +73,7 @@ class BodyLimitErrorMiddleware:
             nonlocal is_replaced
             if message.get("status") == HTTPStatus.REQUEST_ENTITY_TOO_LARGE and _is_text(message):
                 is_replaced = True
-                limit = scope.get(MAX_BODY_SIZE_SCOPE_KEY)
-                body = ErrorBody(code="too_large", message=f"the body exceeds {limit} bytes")
-                await build_error_response(message["status"], body)(scope, receive, send)
+                await build_body_limit_response(scope)(scope, receive, send)
             elif not is_replaced:
                 await send(message)
 

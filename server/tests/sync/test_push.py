@@ -32,6 +32,20 @@ async def test_update_leaves_other_fields_unchanged(owner):
     assert (room["lengthFt"], room["widthFt"]) == (12, 10)
 
 
+async def test_rows_of_one_request_keep_their_own_changed_fields(owner):
+    first_id = await owner.create_row("room", widthFt=1)
+    second_id = await owner.create_row("room", lengthFt=2)
+
+    await owner.push(
+        build_update("room", first_id, lengthFt=3), build_update("room", second_id, widthFt=4)
+    )
+
+    sizes = {
+        room["id"]: (room["lengthFt"], room["widthFt"]) for room in await owner.list_rows("room")
+    }
+    assert sizes == {first_id: (3, 1), second_id: (2, 4)}
+
+
 async def test_home_is_updated_like_any_row(owner):
     await owner.update_row("home", owner.home_id, currency="EUR")
 

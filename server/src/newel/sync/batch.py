@@ -1,10 +1,9 @@
-"""The working set of one merge: rows are loaded in bulk, changed in memory and written in bulk."""
+"""The working set of one merge: rows are loaded in bulk, then changed in memory."""
 
 from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import bindparam
 from sqlmodel import SQLModel
 
 from newel.sync.changes import Actor, Change, RowWrite
@@ -24,12 +23,6 @@ class Batch:
         self.writes: list[RowWrite] = []
         self._rows: defaultdict[Entity, dict[UUID, Row]] = defaultdict(dict)
         self._foreign_ids: set[tuple[Entity, UUID]] = set()
-        # For each altered row, whether it is new.
-        self._altered_rows: defaultdict[Entity, dict[UUID, bool]] = defaultdict(dict)
-
-    @property
-    def altered_entities(self) -> Collection[Entity]:
-        return self._altered_rows.keys()
 
     async def load_rows(self, entity: Entity, row_ids: Collection[UUID]) -> None:
         """Make `get_row` aware of `row_ids`, with one query."""
@@ -68,25 +61,8 @@ class Batch:
             return
         write.new["revision"] = self.revision
         self._rows[write.entity][write.id] = write.new
-        self._altered_rows[write.entity].setdefault(write.id, write.old is None)
         self.writes.append(write)
 
     def add_row(self, change: Change) -> None:
         """Stage a row with an unused id that a rule creates, without authorization or rules."""
         self.stage_write(self.prepare_write(change, None))
-
-    async def flush(self) -> None:
-        """Write the altered rows, with at most one INSERT and one UPDATE per entity."""
-        for entity, altered_rows in self._altered_rows.items():
-            table, rows = entity.table, self._rows[entity]
-            created = [rows[row_id] for row_id, is_new in altered_rows.items() if is_new]
-            updated = [
-                {**rows[row_id], "row_id": row_id}
-                for row_id, is_new in altered_rows.items()
-                if not is_new
-            ]
-            if created:
-                await self.transaction.execute(table.insert(), created)
-            if updated:
-                statement = table.update().where(table.c.id == bindparam("row_id"))
-                await self.transaction.execute(statement, updated)

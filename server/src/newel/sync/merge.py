@@ -14,6 +14,7 @@ from newel.sync.changes import Actor, Change, MergeResult
 from newel.sync.entity import Entity, Row
 from newel.sync.head import HomeHead, advance_head, lock_head
 from newel.sync.references import check_references, iterate_references
+from newel.sync.storage import store_writes
 from newel.transaction import Transaction
 
 
@@ -48,8 +49,8 @@ async def merge_groups(
     revision = batch.revision if batch.writes else head.revision
     result = MergeResult(head.home_id, actor, revision, batch.writes, _collect_rows(batch, changes))
     if batch.writes:
-        await batch.flush()
-        await advance_head(transaction, head, batch.altered_entities)
+        await store_writes(transaction, batch.writes)
+        await advance_head(transaction, head, {write.entity for write in batch.writes})
         transaction.publish(HomeNotice(home_id=head.home_id, revision=revision))
         for observe in transaction.context.observers:
             await observe(transaction, result)
