@@ -13,7 +13,7 @@ export { PaintColorRow } from './components/editors/PaintColorRow';
 export { PaintColorSheet } from './components/editors/PaintColorSheet';
 export { ProductIdentityRows } from './components/editors/ProductIdentityRows';
 export { WarrantyRow } from './components/editors/WarrantyRow';
-export { CATEGORY_ICONS, ITEM_STATUS_TONES } from './components/itemAppearance';
+export { CATEGORY_ICONS, getItemIcon, ITEM_STATUS_TONES } from './components/itemAppearance';
 export { ItemBadge, ItemStatusBadge } from './components/ItemBadge';
 export { ItemPickerSheet } from './components/ItemPickerSheet';
 export { ItemRow } from './components/ItemRow';
@@ -32,6 +32,7 @@ export {
 export { ITEM_CATEGORIES, ITEM_STATUSES } from './domain/itemOptions';
 export { isInTransit } from './domain/itemSignal';
 export { NO_PAINT, type PaintFields } from './domain/paintColor';
+export { searchItems } from './domain/searchItems';
 export { useItemActions } from './hooks/useItemActions';
 export { useCategoryChoices, useRoomChoices } from './hooks/useItemChoices';
 export { useItemMenuActions } from './hooks/useItemMenuActions';

@@ -6,7 +6,7 @@ import { useHomeReader } from '@/shared/sync';
 import { Button, CardList, ChoiceRow, Sheet, Text, TextField } from '@/shared/ui';
 
 import { searchItems } from '../domain/searchItems';
-import { CATEGORY_ICONS } from './itemAppearance';
+import { getItemIcon } from './itemAppearance';
 
 const MAX_VISIBLE_ITEM_COUNT = 50;
 
@@ -66,7 +66,7 @@ export function ItemPickerSheet({
               role={isMultiple ? 'checkbox' : 'radio'}
               label={item.name}
               description={describeItem(item)}
-              icon={CATEGORY_ICONS[item.category]}
+              icon={getItemIcon(item)}
               isSelected={selectedIds.includes(item.id)}
               onPress={() => selectItem(item)}
             />

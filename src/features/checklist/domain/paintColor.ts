@@ -19,6 +19,12 @@ export const NO_PAINT: PaintFields = {
   paintSwatch: null,
 };
 
+const PAINTED_CATEGORIES: readonly Item['category'][] = ['paint', 'cabinetry', 'lumber', 'other'];
+
+export function canHavePaintColor(item: Pick<Item, 'category' | 'paintColor'>): boolean {
+  return item.paintColor !== null || PAINTED_CATEGORIES.includes(item.category);
+}
+
 /** Returns `#RRGGBB` for six hex digits with an optional `#`, and null for any other `text`. */
 export function parseSwatch(text: string): string | null {
   const digits = /^#?([0-9a-f]{6})$/i.exec(text.trim())?.[1];

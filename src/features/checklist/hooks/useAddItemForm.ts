@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type Control, useForm, useWatch } from 'react-hook-form';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type OrderTiming, useOrderTimingLookup, useSchedule } from '@/features/schedule';
@@ -15,15 +15,13 @@ import {
 import { DEFAULT_UNIT } from '../domain/quantityUnits';
 
 export interface AddItemFormModel {
-  control: Control<NewItemValues, unknown, NewItemOutput>;
+  form: UseFormReturn<NewItemValues, unknown, NewItemOutput>;
   /** The timing that the item would have with the current values. */
   timing: OrderTiming | null;
-  isDirty: boolean;
-  isSubmitting: boolean;
-  submitForm: () => Promise<void>;
+  addItem: (values: NewItemOutput) => Promise<boolean>;
 }
 
-export function useAddItemForm(projectId: string, onAdded: () => void): AddItemFormModel {
+export function useAddItemForm(projectId: string): AddItemFormModel {
   const { t } = useTranslation('checklist');
   const roomIds = useRow('project', projectId)?.roomIds ?? [];
   const onlyRoom = useRow('room', roomIds.length === 1 ? roomIds[0] : null);
@@ -31,7 +29,7 @@ export function useAddItemForm(projectId: string, onAdded: () => void): AddItemF
   const getOrderTiming = useOrderTimingLookup(projectId);
   const commit = useCommit();
 
-  const { control, formState, handleSubmit } = useForm<NewItemValues, unknown, NewItemOutput>({
+  const form = useForm<NewItemValues, unknown, NewItemOutput>({
     resolver: zodResolver(createNewItemSchema(t)),
     defaultValues: {
       name: '',
@@ -41,21 +39,15 @@ export function useAddItemForm(projectId: string, onAdded: () => void): AddItemF
       phaseId: phases.find(phase => phase.status === 'pending')?.id ?? null,
     },
   });
-  const [category, phaseId] = useWatch({ control, name: ['category', 'phaseId'] });
+  const [category, phaseId] = useWatch({ control: form.control, name: ['category', 'phaseId'] });
 
-  const submitForm = handleSubmit(async values => {
-    const fields = { ...values, projectId, roomId: onlyRoom?.id ?? null };
-    const undoMessage = t('added', { name: values.name });
-    if (await commit([buildItemCreation(createId(), fields)], { undoMessage })) {
-      onAdded();
-    }
-  });
+  const addItem = (values: NewItemOutput): Promise<boolean> =>
+    commit(
+      [buildItemCreation(createId(), { ...values, projectId, roomId: onlyRoom?.id ?? null })],
+      {
+        undoMessage: t('added', { name: values.name }),
+      },
+    );
 
-  return {
-    control,
-    timing: getOrderTiming({ category, phaseId, status: 'to_order' }),
-    isDirty: formState.isDirty,
-    isSubmitting: formState.isSubmitting,
-    submitForm,
-  };
+  return { form, timing: getOrderTiming({ category, phaseId, status: 'to_order' }), addItem };
 }

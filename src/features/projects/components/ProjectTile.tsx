@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { TEMPLATE_APPEARANCES } from '@/features/templates';
 import type { Phase, Project } from '@/shared/domain/entities';
-import { Badge, Card, IconTile, Text } from '@/shared/ui';
+import { Badge, Card, IconTile, Text, useTextMinWidth } from '@/shared/ui';
 
 import { useProjectTile } from '../hooks/useProjectTile';
 
@@ -25,6 +25,7 @@ interface ProjectTileProps {
 export function ProjectTile({ project, children }: ProjectTileProps): ReactNode {
   const navigation = useNavigation();
   const { badge, dateText, currentPhaseText, nextPhaseText, phases } = useProjectTile(project);
+  const titleMinWidth = useTextMinWidth(128);
   return (
     <Card>
       <Pressable
@@ -35,7 +36,7 @@ export function ProjectTile({ project, children }: ProjectTileProps): ReactNode 
         <View className="flex-row items-center gap-3 p-3.5">
           <IconTile {...TEMPLATE_APPEARANCES[project.templateKey]} />
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-            <View className="min-w-[8rem] flex-1">
+            <View className="flex-1" style={titleMinWidth}>
               <Text variant="heading" numberOfLines={2}>
                 {project.name}
               </Text>

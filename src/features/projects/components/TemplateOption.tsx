@@ -10,7 +10,7 @@ import {
   type ProjectTemplate,
   TEMPLATE_APPEARANCES,
 } from '@/features/templates';
-import { Badge, Icon, IconTile, Text } from '@/shared/ui';
+import { Badge, Icon, IconTile, Text, useTextMinWidth } from '@/shared/ui';
 
 interface TemplateOptionProps {
   template: ProjectTemplate;
@@ -26,6 +26,7 @@ export function TemplateOption({
   onPress,
 }: TemplateOptionProps): ReactNode {
   const { t } = useTranslation('templates');
+  const minWidth = useTextMinWidth(128);
   const title = t(`title.${template.key}`);
   const size = t('size', {
     phaseCount: template.phases.length,
@@ -37,8 +38,9 @@ export function TemplateOption({
       aria-checked={isSelected}
       aria-label={[title, size, isLocked && t('upgrade')].filter(Boolean).join(', ')}
       onPress={() => onPress()}
+      style={minWidth}
       className={clsx(
-        'min-w-[8rem] grow basis-2/5 gap-2.5 rounded-card bg-card active:opacity-70',
+        'grow basis-2/5 gap-2.5 rounded-card bg-card active:opacity-70',
         isSelected ? 'border-2 border-primary p-[13px]' : 'border border-border p-3.5',
       )}
     >

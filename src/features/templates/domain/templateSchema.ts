@@ -29,6 +29,23 @@ const commonItemFields = {
     'lumber',
     'other',
   ]),
+  /** Replaces the category's icon. */
+  icon: z
+    .enum([
+      'bathtub',
+      'door',
+      'dumpster',
+      'fan',
+      'hardware',
+      'mirror',
+      'oven',
+      'roll',
+      'shower',
+      'sink',
+      'toilet',
+      'window',
+    ])
+    .optional(),
   /** The item's typical share of the project's budget. */
   costPct: percentageSchema,
   /** Overrides the category's default lead time. */

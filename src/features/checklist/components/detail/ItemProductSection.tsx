@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList, Section, SwitchRow } from '@/shared/ui';
 
+import { canHavePaintColor } from '../../domain/paintColor';
 import { type ItemSectionProps, useItemEditor } from '../../hooks/useItemEditor';
 import { PaintColorRow } from '../editors/PaintColorRow';
 import { ProductIdentityRows } from '../editors/ProductIdentityRows';
@@ -19,7 +20,9 @@ export function ItemProductSection({ itemId }: ItemSectionProps): ReactNode {
   return (
     <Section title={t('product.title')}>
       <CardList>
-        <PaintColorRow value={item} isReadOnly={isReadOnly} onSave={updateItem} />
+        {canHavePaintColor(item) && (
+          <PaintColorRow value={item} isReadOnly={isReadOnly} onSave={updateItem} />
+        )}
         <WarrantyRow
           value={item.warrantyUntil}
           purchaseDate={item.orderDate}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Card, Icon, Text } from '@/shared/ui';
+import { Card, Icon, Text, useTextMinWidth } from '@/shared/ui';
 
 import { ITEM_STATUSES } from '../../domain/itemOptions';
 import { useItemActions } from '../../hooks/useItemActions';
@@ -19,6 +19,7 @@ export function ItemStatusStepper({ itemId }: ItemSectionProps): ReactNode {
   const { t } = useTranslation('checklist');
   const editor = useItemEditor(itemId);
   const { setItemStatus } = useItemActions();
+  const stepMinWidth = useTextMinWidth(52);
   if (!editor) {
     return null;
   }
@@ -26,7 +27,11 @@ export function ItemStatusStepper({ itemId }: ItemSectionProps): ReactNode {
   const currentIndex = ITEM_STATUSES.indexOf(item.status);
 
   return (
-    <Card role="radiogroup" aria-label={t('statusLabel')} className="flex-row px-1">
+    <Card
+      role="radiogroup"
+      aria-label={t('statusLabel')}
+      className="flex-row flex-wrap px-1 py-1.5"
+    >
       {ITEM_STATUSES.map((status, index) => {
         const isCurrent = index === currentIndex;
         const isReached = index <= currentIndex;
@@ -38,7 +43,8 @@ export function ItemStatusStepper({ itemId }: ItemSectionProps): ReactNode {
             aria-checked={isCurrent}
             disabled={isReadOnly}
             onPress={() => !isCurrent && setItemStatus(item, status)}
-            className="flex-1 items-center gap-1.5 py-3.5 active:opacity-60"
+            className="flex-1 items-center gap-1.5 py-2 active:opacity-60"
+            style={stepMinWidth}
           >
             <View className="w-full flex-row items-center">
               <Connector isHidden={index === 0} isReached={isReached} />

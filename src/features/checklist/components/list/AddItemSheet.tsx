@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, SelectField, Sheet, TextField, useFormField } from '@/shared/ui';
+import { FormSheet, SelectField, TextField, useFormField } from '@/shared/ui';
 
 import { useAddItemForm } from '../../hooks/useAddItemForm';
 import { useCategoryChoices, usePhaseChoices } from '../../hooks/useItemChoices';
@@ -15,14 +15,17 @@ interface AddItemSheetProps {
 
 export function AddItemSheet({ projectId, onClose }: AddItemSheetProps): ReactNode {
   const { t } = useTranslation(['checklist', 'common']);
-  const { control, timing, isDirty, isSubmitting, submitForm } = useAddItemForm(projectId, onClose);
+  const { form, timing, addItem } = useAddItemForm(projectId);
+  const { control } = form;
   const explainOrderBy = useOrderByExplanation();
   return (
-    <Sheet
+    <FormSheet
       title={t('add.title')}
+      saveLabel={t('add.submit')}
+      form={form}
+      isNew
+      onSave={addItem}
       onClose={onClose}
-      hasUnsavedInput={isDirty}
-      footer={<Button label={t('add.submit')} isBusy={isSubmitting} onPress={submitForm} />}
     >
       <TextField
         label={t('common:name')}
@@ -45,6 +48,6 @@ export function AddItemSheet({ projectId, onClose }: AddItemSheetProps): ReactNo
         hint={explainOrderBy(timing)}
         {...useFormField(control, 'phaseId')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -70,12 +70,14 @@ export function ChecklistTab({ projectId }: { projectId: string }): ReactNode {
           onShowAll={() => setFilter('all')}
         />
       ) : (
-        // The key restarts the list at its top when the filter changes.
+        // The key restarts the list at its top when the filter changes. Position anchoring is off
+        // because it would scroll along with a row that an edit re-sorts.
         <FlashList
           key={filter}
           data={entries}
           renderItem={renderEntry}
           keyExtractor={entry => entry.key}
+          maintainVisibleContentPosition={{ disabled: true }}
           getItemType={entry => entry.type}
           contentContainerStyle={{ paddingBottom: bottomInset + FLOATING_BUTTON_CLEARANCE }}
         />

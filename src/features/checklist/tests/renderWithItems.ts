@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import type { Item } from '@/shared/domain/entities';
+
+import { createFakeServices } from '../../../../dev/fakeServices';
+import { buildRow, renderWithHome } from '../../../../dev/testing';
+import type { RenderedApp, RenderOptions } from '../../../../dev/testing/render';
+
+export const PROJECT = buildRow('project', { startDate: '2026-11-01' });
+
+const PHASE = buildRow('phase', { projectId: PROJECT.id, name: 'Installation' });
+const PARENT_IDS = { projectId: PROJECT.id, phaseId: PHASE.id };
+
+export const CABINETS = buildRow('item', {
+  ...PARENT_IDS,
+  name: 'Cabinets',
+  category: 'cabinetry',
+});
+export const SINK = buildRow('item', { ...PARENT_IDS, name: 'Sink', category: 'fixture' });
+export const PULLS = buildRow('item', { ...PARENT_IDS, name: 'Pulls' });
+
+/** Renders on 1 October 2026, with `PROJECT`, whose only phase starts on 1 November. */
+export function renderWithItems(
+  element: ReactNode,
+  items: Item[],
+  options: RenderOptions = {},
+): Promise<RenderedApp> {
+  const services = createFakeServices();
+  services.clock.setTime(new Date(2026, 9, 1, 12).getTime());
+  const rows = { project: [PROJECT], phase: [PHASE], item: items };
+  return renderWithHome(element, { services, rows, ...options });
+}
