@@ -3,7 +3,12 @@ import type { Page } from '@playwright/test';
 import { updateRow } from '@/shared/domain/changes';
 
 import type { Device } from './support/device';
-import { beginDurationDrag, dragPhaseDuration, getPhaseRow } from './support/dragPhaseDuration';
+import {
+  beginDurationDrag,
+  dragPhaseDuration,
+  getBoundingBox,
+  getPhaseRow,
+} from './support/dragPhaseDuration';
 import { expect, test, type TestUser } from './support/fixtures';
 import { createUserWithProject, TODAY } from './support/smallProject';
 
@@ -104,4 +109,47 @@ test('an item that comes early frees the days that waited for it', async ({ page
   await page.getByRole('button', { name: 'Start Feb 2' }).click();
 
   await expect(getPhaseRow(page, 'Cabinets')).toContainText('Feb 2 – 7');
+});
+
+test.describe('a touch on the duration handle', () => {
+  test.use({ hasTouch: true, viewport: { width: 390, height: 560 } });
+
+  /** Returns how far the handle moved vertically, which is how far the list scrolled. */
+  async function swipeHandle(page: Page, distance: { x: number; y: number }): Promise<number> {
+    const handle = page.getByRole('slider');
+    await handle.hover();
+    const before = await getBoundingBox(handle);
+    const session = await page.context().newCDPSession(page);
+    const getTouchPoints = (progress: number) => [
+      {
+        x: before.x + before.width / 2 + distance.x * progress,
+        y: before.y + before.height / 2 + distance.y * progress,
+      },
+    ];
+    const sendTouch = async (type: 'touchStart' | 'touchMove', progress: number) => {
+      await session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: getTouchPoints(progress),
+      });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+    };
+    await sendTouch('touchStart', 0);
+    for (const progress of [0.2, 0.4, 0.6, 0.8, 1]) await sendTouch('touchMove', progress);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    return (await getBoundingBox(handle)).y - before.y;
+  }
+
+  test('scrolls the list when it moves vertically', async ({ page, device }) => {
+    await openSchedule(device, await createUserWithProject({ status: 'delivered' }));
+
+    expect(await swipeHandle(page, { x: 0, y: -60 })).toBeLessThan(0);
+    await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', '10');
+  });
+
+  test('changes the duration when it moves sideways', async ({ page, device }) => {
+    await openSchedule(device, await createUserWithProject({ status: 'delivered' }));
+
+    expect(await swipeHandle(page, { x: 60, y: -8 })).toBeCloseTo(0);
+    await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '10');
+  });
 });

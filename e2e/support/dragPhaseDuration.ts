@@ -6,6 +6,14 @@ export function getPhaseRow(page: Page, phaseName: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${phaseName},`) });
 }
 
+export async function getBoundingBox(
+  locator: Locator,
+): Promise<{ x: number; y: number; width: number; height: number }> {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${locator} has no bounding box`);
+  return box;
+}
+
 /** Selects the phase and moves its handle until it previews `dayCount` more days, still pressed. */
 export async function beginDurationDrag(
   page: Page,
@@ -19,8 +27,7 @@ export async function beginDurationDrag(
   const expectedDuration = (await readDuration()) + dayCount;
 
   await handle.hover();
-  const box = await handle.boundingBox();
-  if (!box) throw new Error(`The duration handle of "${phaseName}" has no bounding box`);
+  const box = await getBoundingBox(handle);
   await page.mouse.down();
   for (let offset = 1; offset <= MAX_DRAG_PIXELS; offset += 1) {
     await page.mouse.move(

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ItemRow, useItemActions } from '@/features/checklist';
 import { useIsProjectEditable } from '@/shared/sync';
-import { Button, Text } from '@/shared/ui';
+import { Button, Text, useTextMinWidth } from '@/shared/ui';
 
 import type { OrderNextEntry } from '../domain/orderNext';
 import { useOrderNextText } from '../hooks/useOrderNextText';
@@ -17,6 +17,7 @@ interface OrderNextRowProps {
 export function OrderNextRow({ entry, shouldNameProject }: OrderNextRowProps): ReactNode {
   const { t } = useTranslation('forecast');
   const { describeReason, describeWaitingCost } = useOrderNextText(shouldNameProject);
+  const costTextStyle = useTextMinWidth(96);
   const { setItemStatus } = useItemActions();
   const { item, project, timing, waitingCost } = entry;
   const isEditable = useIsProjectEditable(project.id);
@@ -33,7 +34,8 @@ export function OrderNextRow({ entry, shouldNameProject }: OrderNextRowProps): R
         <Text
           variant="label"
           color={waitingCost.kind === 'finishDelay' ? 'destructive' : undefined}
-          className="min-w-[6rem] flex-1"
+          className="flex-1"
+          style={costTextStyle}
         >
           {describeWaitingCost(entry)}
         </Text>

@@ -13,6 +13,7 @@ const MAX_TICK_COUNT = 5;
 
 /** The fraction of the axis that a label is assumed to cover. */
 const LABEL_WIDTH = 0.14;
+const LABEL_GAP = 0.04;
 
 interface TimelineAxisProps {
   scale: TimelineScale;
@@ -33,7 +34,10 @@ export function TimelineAxis({ scale, todayFraction }: TimelineAxisProps): React
         isToday: false,
       }))
       .filter(({ start }) => start <= 1 - LABEL_WIDTH)
-      .filter(({ start }) => todayStart === null || Math.abs(start - todayStart) > LABEL_WIDTH),
+      .filter(
+        ({ start }) =>
+          todayStart === null || Math.abs(start - todayStart) > LABEL_WIDTH + LABEL_GAP,
+      ),
     ...(todayStart === null
       ? []
       : [{ start: todayStart, text: t('timeline.today'), isToday: true }]),
