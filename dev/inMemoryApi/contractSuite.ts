@@ -34,7 +34,8 @@ async function createHome(target: ContractTarget) {
   const fields = { id: homeId, name: 'Home', units: 'metric', currency: 'EUR' } as const;
   await api.post('/homes', { body: fields });
 
-  const push = (...mutations: Schemas['Mutation'][]) => api.patch('/sync', { body: { homeId, mutations } });
+  const push = (...mutations: Schemas['Mutation'][]) =>
+    api.patch('/sync', { body: { homeId, mutations } });
   const pull = (since = 0) => api.get('/sync', { query: { homeId, since } });
   const readRoom = async () => (await pull()).rows.room?.find(({ id }) => id === roomId);
   const updateRoom = (values: Schemas['RoomUpdate'], timestamp: number) =>
@@ -46,7 +47,9 @@ async function createHome(target: ContractTarget) {
       timestamps: Object.fromEntries(Object.keys(values).map(field => [field, timestamp])),
     });
 
-  await push(buildMutation({ entity: 'room', operation: 'create', id: roomId, fields: { name: 'Kitchen' } }));
+  await push(
+    buildMutation({ entity: 'room', operation: 'create', id: roomId, fields: { name: 'Kitchen' } }),
+  );
   return { api, fields, homeId, roomId, push, pull, readRoom, updateRoom };
 }
 
@@ -89,7 +92,10 @@ export const contractTests: Record<string, (target: ContractTarget) => Promise<v
   async 'lists the capabilities of a free owner'(target) {
     const { api } = await createHome(target);
     const [home] = await api.get('/homes');
-    assert.deepEqual(home?.capabilities, { ...home?.capabilities, ...buildCapabilities('owner', 'free') });
+    assert.deepEqual(home?.capabilities, {
+      ...home?.capabilities,
+      ...buildCapabilities('owner', 'free'),
+    });
   },
 
   async 'hides a home from another user'(target) {
@@ -135,7 +141,9 @@ export const contractTests: Record<string, (target: ContractTarget) => Promise<v
 
   async 'changes nothing for a create of an existing id'(target) {
     const { push, readRoom, roomId } = await createHome(target);
-    await push(buildMutation({ entity: 'room', operation: 'create', id: roomId, fields: { name: 'Other' } }));
+    await push(
+      buildMutation({ entity: 'room', operation: 'create', id: roomId, fields: { name: 'Other' } }),
+    );
     assert.equal((await readRoom())?.name, 'Kitchen');
   },
 
@@ -156,7 +164,11 @@ export const contractTests: Record<string, (target: ContractTarget) => Promise<v
   async 'refuses a second open project on the free plan'(target) {
     const { push } = await createHome(target);
     const second = createProject();
-    await assert.rejects(push(createProject(), second), { status: 402, code: 'project_limit', mutationId: second.id });
+    await assert.rejects(push(createProject(), second), {
+      status: 402,
+      code: 'project_limit',
+      mutationId: second.id,
+    });
   },
 
   async 'pulls a deletion, and no unchanged row'(target) {
@@ -164,6 +176,9 @@ export const contractTests: Record<string, (target: ContractTarget) => Promise<v
     const { revision } = await pull();
     await push(updateRoom({ deletedAt: '2027-01-01T00:00:00Z' }, 1000));
     const { rows } = await pull(revision);
-    assert.deepEqual([rows.home ?? [], rows.room?.map(room => room.deletedAt)], [[], ['2027-01-01T00:00:00Z']]);
+    assert.deepEqual(
+      [rows.home ?? [], rows.room?.map(room => room.deletedAt)],
+      [[], ['2027-01-01T00:00:00Z']],
+    );
   },
 };

@@ -23,10 +23,11 @@ interface PushContext extends Author {
   now: number;
 }
 
+/** A create may omit its timestamps, which then count as 0. */
 function clampTimestamps(change: StampedChange, now: number): StampedChange {
   const timestamps = Object.keys(change.fields).map(field => [
     field,
-    Math.min(change.timestamps[field] ?? 0, now),
+    Math.min(change.timestamps?.[field] ?? 0, now),
   ]);
   return { ...change, timestamps: Object.fromEntries(timestamps) };
 }

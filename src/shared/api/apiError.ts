@@ -20,10 +20,16 @@ export class ApiError extends Error {
     super(`API request failed with status ${status} and code ${code}`);
   }
 
-  /** True when the server rejected the request itself, so that repeating it would not help. */
+  /**
+   * True when the request itself was rejected, so that repeating it would not help. A proxy's own
+   * 4xx says nothing about the request, unless it is 413.
+   */
   get isRefusal(): boolean {
-    const { status } = this;
-    return status !== null && status >= 400 && status < 500 && ![401, 408, 429].includes(status);
+    const { status, code } = this;
+    if (status === null || code === 'http_error') {
+      return status === 413;
+    }
+    return status >= 400 && status < 500 && ![401, 408, 429].includes(status);
   }
 }
 

@@ -1,6 +1,15 @@
 import { createRow, deleteRow, updateRow } from '@/shared/domain/changes';
 
-import { buildRow, commitOffline, getOutbox, listServerRoomNames, reconnect, startTestDevice, TEST_HOME_ID, TEST_USER_ID } from './support';
+import {
+  buildRow,
+  commitOffline,
+  getOutbox,
+  listServerRoomNames,
+  reconnect,
+  startTestDevice,
+  TEST_HOME_ID,
+  TEST_USER_ID,
+} from './support';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 const room = buildRow('room', { name: 'Kitchen' });
@@ -18,7 +27,9 @@ describe('commit', () => {
 
   it('reverts the edit when storing fails', async () => {
     const device = await startTestDevice({ rows });
-    jest.spyOn(device.engine.data.stores.edits, 'setMany').mockRejectedValue(new Error('disk full'));
+    jest
+      .spyOn(device.engine.data.stores.edits, 'setMany')
+      .mockRejectedValue(new Error('disk full'));
 
     await expect(device.commit([deleteRow('room', room.id)])).rejects.toThrow('disk full');
 
@@ -37,9 +48,14 @@ describe('commit', () => {
   it('gives omitted fields the server’s defaults', async () => {
     const device = await startTestDevice();
 
-    await commitOffline(device, [createRow('item', 'sink', { projectId: 'project', name: 'Sink' })]);
+    await commitOffline(device, [
+      createRow('item', 'sink', { projectId: 'project', name: 'Sink' }),
+    ]);
 
-    expect(device.reader.getRow('item', 'sink')).toMatchObject({ status: 'to_order', vendor: null });
+    expect(device.reader.getRow('item', 'sink')).toMatchObject({
+      status: 'to_order',
+      vendor: null,
+    });
   });
 
   it('leaves an existing row out of a create and of its Undo', async () => {
@@ -65,14 +81,20 @@ describe('commit', () => {
 });
 
 describe('a commit of 1,200 changes', () => {
-  const changes = Array.from({ length: 1200 }, (_, index) => createRow('room', `room-${index}`, { name: 'Room' }));
+  const changes = Array.from({ length: 1200 }, (_, index) =>
+    createRow('room', `room-${index}`, { name: 'Room' }),
+  );
 
   it('is split into mutations of at most 500', async () => {
     const device = await startTestDevice();
 
     await commitOffline(device, changes);
 
-    expect(getOutbox(device).listEntries().map(entry => entry.changes.length)).toEqual([500, 500, 200]);
+    expect(
+      getOutbox(device)
+        .listEntries()
+        .map(entry => entry.changes.length),
+    ).toEqual([500, 500, 200]);
   });
 
   it('has one Undo', async () => {

@@ -1,7 +1,16 @@
 import { createRow } from '@/shared/domain/changes';
 
 import { buildKey } from '../local/storageKeys';
-import { buildRow, commitOffline, createTestApi, getOutbox, reconnect, startTestDevice, TEST_HOME_ID, TEST_USER_ID } from './support';
+import {
+  buildRow,
+  commitOffline,
+  createTestApi,
+  getOutbox,
+  reconnect,
+  startTestDevice,
+  TEST_HOME_ID,
+  TEST_USER_ID,
+} from './support';
 
 const room = buildRow('room', { name: 'Kitchen' });
 const rows = { room: [room], project: [buildRow('project', { id: 'project' })] };
@@ -73,7 +82,10 @@ describe('the replica', () => {
 
   it('is downloaded again when a stored row is unreadable', async () => {
     const device = await startTestDevice({ rows });
-    await device.engine.data.stores.replica.setItem(buildKey('replica', TEST_HOME_ID, room.id), '{');
+    await device.engine.data.stores.replica.setItem(
+      buildKey('replica', TEST_HOME_ID, room.id),
+      '{',
+    );
 
     await device.restart();
     await device.engine.syncNow();
@@ -122,7 +134,9 @@ describe('the outbox', () => {
     device.api.setRole(TEST_HOME_ID, TEST_USER_ID, null);
     await reconnect(device);
 
-    expect(getOutbox(device).listEntries()).toMatchObject([{ refusal: { code: 'home_not_found' } }]);
+    expect(getOutbox(device).listEntries()).toMatchObject([
+      { refusal: { code: 'home_not_found' } },
+    ]);
   });
 
   it('keeps its other entries when one is unreadable', async () => {

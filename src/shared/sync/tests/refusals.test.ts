@@ -1,7 +1,18 @@
 import { createRow, updateRow } from '@/shared/domain/changes';
 
 import type { TestDevice } from '../../../../dev/testing/testDevice';
-import { buildRow, commitOffline, getOutbox, HttpError, isPush, listServerRoomNames, reconnect, startTestDevice, TEST_HOME_ID, TEST_USER_ID } from './support';
+import {
+  buildRow,
+  commitOffline,
+  getOutbox,
+  HttpError,
+  isPush,
+  listServerRoomNames,
+  reconnect,
+  startTestDevice,
+  TEST_HOME_ID,
+  TEST_USER_ID,
+} from './support';
 
 const INVALID_NAME = 'x'.repeat(201);
 
@@ -27,7 +38,10 @@ describe('one invalid mutation among 500', () => {
 
 describe('a refused project with 30 later edits', () => {
   async function startWithRefusedProject(): Promise<TestDevice> {
-    const device = await startTestDevice({ plan: 'free', rows: { project: [buildRow('project')] } });
+    const device = await startTestDevice({
+      plan: 'free',
+      rows: { project: [buildRow('project')] },
+    });
     const project = { name: 'Bath', templateKey: 'bathroom', startDate: '2027-02-01' } as const;
     const laterEdits = Array.from({ length: 15 }, (_, index) => [
       [createRow('item', `item-${index}`, { projectId: 'bath', name: 'Tile' })],

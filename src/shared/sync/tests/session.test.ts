@@ -1,6 +1,14 @@
 import { createRow } from '@/shared/domain/changes';
 
-import { buildRow, commitOffline, getOutbox, listServerRoomNames, reconnect, startTestDevice, TEST_USER_ID } from './support';
+import {
+  buildRow,
+  commitOffline,
+  getOutbox,
+  listServerRoomNames,
+  reconnect,
+  startTestDevice,
+  TEST_USER_ID,
+} from './support';
 
 const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
 const creation = createRow('room', 'pantry', { name: 'Pantry' });

@@ -17,7 +17,11 @@ const roomId = fc.constantFrom(...ROOM_IDS);
 const action = fc.oneof(
   {
     weight: 6,
-    arbitrary: fc.record({ type: fc.constant('edit'), roomId, field: fc.constantFrom(...EDITED_FIELDS) }),
+    arbitrary: fc.record({
+      type: fc.constant('edit'),
+      roomId,
+      field: fc.constantFrom(...EDITED_FIELDS),
+    }),
   },
   { weight: 4, arbitrary: fc.record({ type: fc.constant('sync') }) },
   fc.record({ type: fc.constant('toggleDeletion'), roomId }),
@@ -67,7 +71,12 @@ export class Simulation {
   async run(steps: readonly Step[]): Promise<void> {
     this.api.pageSize = 1;
     this.api.accounts.createSession(TEST_EMAIL, TEST_USER_ID);
-    this.api.createHome(TEST_USER_ID, { id: TEST_HOME_ID, name: 'Home', units: 'metric', currency: 'EUR' });
+    this.api.createHome(TEST_USER_ID, {
+      id: TEST_HOME_ID,
+      name: 'Home',
+      units: 'metric',
+      currency: 'EUR',
+    });
     await this.recoverAndSync();
     for (const step of steps) {
       await this.runStep(step);
@@ -129,9 +138,16 @@ export class Simulation {
   }
 
   private async editField(deviceIndex: number, id: string, field: string): Promise<void> {
-    const changes = [createRow('room', id, { name: id }), updateRow('room', id, { [field]: ++this.lastValue })];
+    const changes = [
+      createRow('room', id, { name: id }),
+      updateRow('room', id, { [field]: ++this.lastValue }),
+    ];
     if (await this.commit(this.devices[deviceIndex]!, changes)) {
-      this.fieldWrites.push({ roomId: id, field, seenValues: this.listSeenValues(deviceIndex, id, field) });
+      this.fieldWrites.push({
+        roomId: id,
+        field,
+        seenValues: this.listSeenValues(deviceIndex, id, field),
+      });
     }
   }
 
