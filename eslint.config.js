@@ -101,5 +101,7 @@ module.exports = [
       ],
     },
   },
+  // The preview's frame and panel are React DOM.
+  { files: ['dev/preview/**'], rules: { 'react-native/no-raw-text': 'off' } },
   { files: TEST_FILES, languageOptions: { globals: { jest: 'readonly' } } },
 ];
