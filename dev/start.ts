@@ -1,6 +1,7 @@
+import { spawn } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-
-import concurrently from 'concurrently';
 
 import { seedTestLogins } from './accounts/seedTestLogins';
 import { getApiUrl, getPreviewUrl, PROJECT_ROOT, readEnvironment } from './environment';
@@ -9,6 +10,7 @@ import { BUNDLE_PATH } from './preview/server/bundlePath';
 import { TEST_LOGINS } from './testLogins';
 
 const POLL_INTERVAL_MS = 300;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
 const environment = readEnvironment();
 const apiUrl = getApiUrl(environment);
@@ -34,6 +36,24 @@ async function printInstructionsWhenReady(): Promise<void> {
   console.log('\nSign-in codes appear here and in the panel beside the app. Ctrl-C stops it.\n');
 }
 
+function startProcess(command: string, args: string[]): ChildProcess {
+  const env = { ...process.env, ...environment };
+  return spawn(command, args, { cwd: PROJECT_ROOT, env, stdio: ['ignore', 'inherit', 'inherit'] });
+}
+
+/** Stops all `children` when one exits or this process is signalled. Resolves to the exit code. */
+async function superviseProcesses(children: ChildProcess[]): Promise<number> {
+  const exits = children.map(child => once(child, 'exit'));
+  const signal = new Promise<void>(resolve => {
+    STOP_SIGNALS.forEach(name => process.on(name, () => resolve()));
+  });
+  const exitCode = await Promise.race([signal.then(() => 0), Promise.race(exits).then(() => 1)]);
+  // A second SIGINT, after the terminal's, would make the server skip its graceful shutdown.
+  children.forEach(child => child.kill('SIGTERM'));
+  await Promise.all(exits);
+  return exitCode;
+}
+
 async function startDevelopment(): Promise<void> {
   const missingPrerequisite = await findMissingPrerequisite(environment);
   if (missingPrerequisite !== null) {
@@ -41,19 +61,13 @@ async function startDevelopment(): Promise<void> {
     process.exit(1);
   }
 
-  const serverArguments = process.argv.includes('--reset') ? '--reset' : '';
-  const { result } = concurrently(
-    [
-      { name: 'server', command: `poetry -C server run python -m dev ${serverArguments}` },
-      { name: 'preview', command: 'tsx dev/preview/server/main.ts --watch' },
-    ].map(command => ({ ...command, env: environment })),
-    { cwd: PROJECT_ROOT, killOthersOn: ['failure', 'success'] },
-  );
+  const serverFlags = process.argv.includes('--reset') ? ['--reset'] : [];
+  const children = [
+    startProcess('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev', ...serverFlags]),
+    startProcess(process.execPath, ['--import=tsx', 'dev/preview/server/main.ts', '--watch']),
+  ];
   void printInstructionsWhenReady();
-  await result.then(
-    () => process.exit(0),
-    () => process.exit(1),
-  );
+  process.exit(await superviseProcesses(children));
 }
 
 void startDevelopment();

@@ -47,7 +47,9 @@ test('local files survive a restart', async ({ page, device }) => {
   await device.restart();
 
   const text = await page.evaluate(async () =>
-    new TextDecoder().decode(await window.preview.services.localFiles.readBytes('exports/list.csv')),
+    new TextDecoder().decode(
+      await window.preview.services.localFiles.readBytes('exports/list.csv'),
+    ),
   );
   expect(text).toBe('ab');
 });

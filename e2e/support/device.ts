@@ -33,10 +33,9 @@ export class Device {
     ];
     // Any static resource gives access to the origin's storage without starting the app.
     await this.page.goto('/device.css');
-    await this.page.evaluate(
-      values => void Object.assign(localStorage, values),
-      Object.fromEntries(entries),
-    );
+    await this.page.evaluate(values => {
+      Object.assign(localStorage, values);
+    }, Object.fromEntries(entries));
     await this.restart();
   }
 

@@ -72,4 +72,4 @@ function DeviceControls(): ReactElement {
   );
 }
 
-export const section: PanelSection = { title: 'Device', order: 30, Content: DeviceControls };
+export const section: PanelSection = { title: 'Device', order: 15, Content: DeviceControls };

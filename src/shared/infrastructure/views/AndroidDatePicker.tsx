@@ -31,7 +31,9 @@ export function AndroidDatePicker({
 
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss('date');
+    return () => {
+      void DateTimePickerAndroid.dismiss('date');
+    };
   }, []);
 
   return null;
