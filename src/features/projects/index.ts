@@ -1,6 +1,5 @@
 import { NewProjectScreen } from './screens/NewProjectScreen';
 
-export { buildProjectCreation } from './application/buildProjectCreation';
 export { PastProjectsSection } from './components/PastProjectsSection';
 export { ProjectMenuButton } from './components/ProjectMenuButton';
 export { ProjectTile } from './components/ProjectTile';

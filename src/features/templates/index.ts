@@ -5,5 +5,5 @@ export {
   listTemplateItems,
   PROJECT_TEMPLATES,
 } from './domain/catalog';
-export type { ProjectTemplate, TemplateItem, TemplatePhase } from './domain/templateSchema';
+export type { ProjectTemplate, TemplateItem } from './domain/templateSchema';
 export { default as templatesStrings } from './locales/en.json';

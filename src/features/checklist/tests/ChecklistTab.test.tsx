@@ -4,12 +4,24 @@ import { updateRow } from '@/shared/domain/changes';
 
 import { ChecklistTab } from '../components/list/ChecklistTab';
 import * as itemSummary from '../hooks/useItemSummary';
-import { CABINETS, PROJECT, PULLS, renderWithItems, SINK } from './renderWithItems';
+import {
+  CABINETS,
+  PROJECT,
+  PULLS,
+  renderWithItems,
+  SINK,
+  waitForListLayout,
+} from './renderWithItems';
 
 const TAB = <ChecklistTab projectId={PROJECT.id} />;
 const ITEMS = [CABINETS, SINK, { ...PULLS, status: 'shipped' as const }];
 
 const getRow = (name: string) => screen.getByRole('button', { name: new RegExp(`^${name}`) });
+
+async function selectFilter(name: string): Promise<void> {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await waitForListLayout();
+}
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -22,7 +34,7 @@ it('shows how late an unordered item is', async () => {
 it('shows only the items with the selected status', async () => {
   await renderWithItems(TAB, ITEMS);
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Shipped 1' }));
+  await selectFilter('Shipped 1');
 
   expect(screen.getByText('Pulls')).toBeOnTheScreen();
   expect(screen.queryByText('Sink')).toBeNull();
@@ -30,7 +42,7 @@ it('shows only the items with the selected status', async () => {
 
 it('marks an item as ordered from the To order filter', async () => {
   const { device } = await renderWithItems(TAB, ITEMS);
-  fireEvent.press(screen.getByRole('radio', { name: 'To order 2' }));
+  await selectFilter('To order 2');
 
   fireEvent.press(screen.getByRole('button', { name: 'Mark Sink as ordered' }));
 

@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
 import type { Item } from '@/shared/domain/entities';
@@ -19,8 +20,13 @@ export const CABINETS = buildRow('item', {
 export const SINK = buildRow('item', { ...PARENT_IDS, name: 'Sink', category: 'fixture' });
 export const PULLS = buildRow('item', { ...PARENT_IDS, name: 'Pulls' });
 
+/** FlashList sets its state in the animation frame after it mounts. */
+export function waitForListLayout(): Promise<void> {
+  return act(() => new Promise<void>(resolve => requestAnimationFrame(() => resolve())));
+}
+
 /** Renders on 1 October 2026, with `PROJECT`, whose only phase starts on 1 November. */
-export function renderWithItems(
+export async function renderWithItems(
   element: ReactNode,
   items: Item[],
   options: RenderOptions = {},
@@ -28,5 +34,7 @@ export function renderWithItems(
   const services = createFakeServices();
   services.clock.setTime(new Date(2026, 9, 1, 12).getTime());
   const rows = { project: [PROJECT], phase: [PHASE], item: items };
-  return renderWithHome(element, { services, rows, ...options });
+  const app = await renderWithHome(element, { services, rows, ...options });
+  await waitForListLayout();
+  return app;
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { DEFAULT_LEAD_TIME_DAYS } from '@/features/schedule';
+import type { ItemCategory } from '@/shared/domain/entities';
 import { MAX_NAME_LENGTH } from '@/shared/domain/limits';
 
 const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
@@ -16,19 +18,7 @@ const commonItemFields = {
   /** Stored on items as `templateItemId`, so it must not change between versions. */
   id: z.string().min(1),
   name: nameSchema,
-  category: z.enum([
-    'cabinetry',
-    'countertop',
-    'tile',
-    'flooring',
-    'paint',
-    'plumbing',
-    'electrical',
-    'appliance',
-    'fixture',
-    'lumber',
-    'other',
-  ]),
+  category: z.enum(Object.keys(DEFAULT_LEAD_TIME_DAYS) as ItemCategory[]),
   /** Replaces the category's icon. */
   icon: z
     .enum([
@@ -75,5 +65,4 @@ export const projectTemplateSchema = z.strictObject({
 });
 
 export type ProjectTemplate = z.infer<typeof projectTemplateSchema>;
-export type TemplatePhase = z.infer<typeof templatePhaseSchema>;
 export type TemplateItem = z.infer<typeof templateItemSchema>;
