@@ -38,7 +38,7 @@ def serve_api(
     """Serve the HTTP and WebSocket API."""
     load_settings(ProductionSettings)
     uvicorn.run(
-        "newel.production:create_production_app",
+        "newel.asgi:create_production_app",
         factory=True,
         host=host,
         port=port,

@@ -2,13 +2,11 @@
 
 from contextlib import AbstractAsyncContextManager
 
-from fastapi import FastAPI
 from pydantic import SecretStr, field_validator
 
 from newel.adapters.s3_storage import S3Storage
 from newel.adapters.smtp_mail_sender import SmtpMailSender
 from newel.adapters.system_clock import SystemClock
-from newel.app import create_app
 from newel.bootstrap import open_context
 from newel.context import AppContext
 from newel.logs import configure_logging
@@ -69,12 +67,6 @@ def create_ports(settings: ProductionSettings) -> Ports:
             secret_access_key=settings.s3_secret_access_key.get_secret_value(),
         ),
     )
-
-
-def create_production_app() -> FastAPI:
-    settings = ProductionSettings()
-    configure_logging()
-    return create_app(settings, create_ports(settings))
 
 
 def open_production_context(

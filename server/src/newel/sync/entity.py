@@ -59,9 +59,9 @@ class Entity:
             if not field.is_required()
         }
         self.references = {
-            key.parent.name: key.target_fullname.removesuffix(".id")
-            for key in self.table.foreign_keys
-            if key.parent.name in self.client_fields
+            name: key.target_fullname.removesuffix(".id")
+            for name in self.client_fields
+            for key in self.table.c[name].foreign_keys
         } | dict(list_references or {})
 
         self.select_rows = select(*(self.table.c[name] for name in self.row_fields))
