@@ -15,7 +15,8 @@ from tests.support.servers import serve_app
 
 SCHEMA = schemathesis.openapi.from_path(Path(__file__).parents[2] / "openapi.json")
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
-EXAMPLE_COUNT = 25
+DEFAULT_EXAMPLE_COUNT = 25
+EXAMPLE_COUNTS = {"PATCH /sync": 150}
 
 
 def replace_known_ids(value, known_ids: dict[str, str]):
@@ -32,7 +33,7 @@ def replace_known_ids(value, known_ids: dict[str, str]):
 
 def fuzz_operation(operation, base_url: str, token: str, known_ids: dict[str, str]) -> None:
     @settings(
-        max_examples=EXAMPLE_COUNT,
+        max_examples=EXAMPLE_COUNTS.get(operation.label, DEFAULT_EXAMPLE_COUNT),
         derandomize=True,
         deadline=None,
         phases=[Phase.generate],
