@@ -53,12 +53,13 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'updated-message', isMain: true, open: createMessageOpener(/^Underlayment.*Matched/) },
+  { name: 'delay-message', open: createMessageOpener(/^Shaker cabinets.*Matched/) },
   { name: 'unmatched-message', open: createMessageOpener(/^Harbor Plumbing.*Unmatched/) },
   { name: 'failed-message', open: createMessageOpener(/^Fwd: Scan/) },
   {
     name: 'cancellation',
     prepare: sendMailNeedingAttention,
-    open: createMessageOpener(/The store cancelled this order/),
+    open: createMessageOpener(/Order again\?/),
   },
   {
     name: 'choose-items',

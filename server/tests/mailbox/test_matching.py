@@ -38,7 +38,7 @@ def test_short_order_number_of_another_vendor_does_not_match():
 def test_name_and_vendor_match_despite_spelling():
     item = Item(name="Shower valves", vendor="harborplumbing.com")
 
-    assert match_names([item], "1 x Valve, shower, brass") == ["Shower valves"]
+    assert match_names([item], "1 x Shower mixing valve, brass") == ["Shower valves"]
 
 
 def test_name_without_vendor_does_not_match():
@@ -49,6 +49,10 @@ def test_name_scattered_over_lines_does_not_match():
     assert match_names([Item(name="Wall tile", vendor=VENDOR)], "Wall hook\nFloor tile") == []
 
 
+def test_name_in_another_word_order_does_not_match():
+    assert match_names([Item(name="Brass pulls", vendor=VENDOR)], "Pull-down faucet, brass") == []
+
+
 def test_name_that_fits_two_items_is_unmatched():
     items = [Item(name=name, vendor=VENDOR) for name in ("Faucet", "Kitchen faucet")]
 
@@ -57,6 +61,10 @@ def test_name_that_fits_two_items_is_unmatched():
 
 def test_name_does_not_match_an_item_of_another_order():
     assert match_names([Item(name="Faucet", vendor=VENDOR, order_number="HP-1")], "Faucet") == []
+
+
+def test_item_of_another_order_is_not_suggested():
+    assert suggest_items(SHIPMENT, "Faucet", [Item(name="Faucet", order_number="NF-1")]) == []
 
 
 def test_suggestions_rank_the_closest_name_first():

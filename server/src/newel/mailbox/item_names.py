@@ -27,24 +27,28 @@ def is_same_vendor(first: str | None, second: str | None) -> bool:
 
 
 class MessageWords:
-    """A message's words by line, so that a name counts only where its words stand together."""
-
     def __init__(self, text: str) -> None:
-        self._line_numbers: dict[str, set[int]] = {}
-        for line_number, line in enumerate(text.splitlines()):
-            for word in tokenize_name(line):
-                self._line_numbers.setdefault(word, set()).add(line_number)
+        self._lines = [tokenize_name(line) for line in text.splitlines()]
+        self._words = {word for line in self._lines for word in line}
 
     def has_name(self, name: str) -> bool:
-        line_sets = [self._line_numbers.get(word, set()) for word in tokenize_name(name)]
-        return bool(line_sets) and bool(set.intersection(*line_sets))
+        """True if one line has the words of `name` in order, perhaps with others between."""
+        words = tokenize_name(name)
+        if not words or not self._words.issuperset(words):
+            return False
+        return any(_is_subsequence(words, line) for line in self._lines)
 
     def measure_overlap(self, name: str) -> float:
         """Returns the share of `name` in the message. Its last word, the noun, counts double."""
         words = tokenize_name(name)
         weighted_words = [*words, *words[-1:]]
-        found_count = sum(word in self._line_numbers for word in weighted_words)
+        found_count = sum(word in self._words for word in weighted_words)
         return found_count / len(weighted_words) if words else 0
+
+
+def _is_subsequence(words: tuple[str, ...], line: tuple[str, ...]) -> bool:
+    remaining_words = iter(line)
+    return all(word in remaining_words for word in words)
 
 
 @lru_cache(maxsize=20_000)

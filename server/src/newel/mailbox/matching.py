@@ -74,10 +74,14 @@ def _narrow_order(
     return named_items if named_items and (is_setback or ITEM_LIST.search(text)) else items
 
 
+def _is_of_another_order(item: Item, extraction: Extraction) -> bool:
+    has_both_numbers = bool(item.order_number and extraction.order_number)
+    return has_both_numbers and not _has_order_number(item, extraction)
+
+
 def _has_name_and_vendor(item: Item, extraction: Extraction, words: MessageWords) -> bool:
-    is_another_order = bool(item.order_number and extraction.order_number)
     return (
-        not is_another_order
+        not _is_of_another_order(item, extraction)
         and not has_arrived(item)
         and is_same_vendor(item.vendor, extraction.vendor)
         and words.has_name(item.name)
@@ -95,6 +99,8 @@ def _score_item(item: Item, extraction: Extraction, words: MessageWords) -> floa
     name_score = (overlap + words.has_name(item.name)) if overlap >= MIN_NAME_OVERLAP else 0
     if _has_tracking_number(item, extraction) or _has_order_number(item, extraction):
         return 10 + name_score
-    if has_arrived(item):
+    if has_arrived(item) or _is_of_another_order(item, extraction):
         return 0
-    return name_score + is_same_vendor(item.vendor, extraction.vendor)
+    if is_same_vendor(item.vendor, extraction.vendor):
+        return name_score + 1
+    return name_score / 2 if item.vendor and extraction.vendor else name_score

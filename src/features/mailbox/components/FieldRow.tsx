@@ -12,7 +12,7 @@ export function FieldRow({ field, previousValue, newValue }: ItemFieldChange): R
   const { t } = useTranslation('mailbox');
   const { formatValue } = useMessageText();
   return (
-    <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border px-3.5 py-2.5">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-border px-3.5 py-3.5">
       <Text color="muted-foreground">{t(`fields.${field}`)}</Text>
       <View className="max-w-full grow items-end">
         <Text variant="bodyStrong" selectable className="max-w-full text-right">

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ItemDelayBanner } from '@/features/forecast';
 import { useRow } from '@/shared/sync';
 import { CardList, ListRow } from '@/shared/ui';
 
@@ -15,19 +16,23 @@ interface MatchedItemCardProps {
 
 export function MatchedItemCard({ message, item }: MatchedItemCardProps): ReactNode {
   const navigation = useNavigation();
-  const isInActiveHome = useRow('item', item.id) !== undefined;
+  // Undefined when the item is in another of the user's homes.
+  const itemRow = useRow('item', item.id);
   const openItem = (): void => navigation.navigate('ItemDetail', { itemId: item.id });
   return (
-    <CardList>
-      <ListRow
-        {...getMessageAppearance(message)}
-        title={item.name}
-        subtitle={item.projectName}
-        onPress={isInActiveHome ? openItem : undefined}
-      />
-      {item.changes.map(change => (
-        <FieldRow key={change.field} {...change} />
-      ))}
-    </CardList>
+    <>
+      {itemRow && <ItemDelayBanner item={itemRow} />}
+      <CardList>
+        <ListRow
+          {...getMessageAppearance(message)}
+          title={item.name}
+          subtitle={item.projectName}
+          onPress={itemRow && openItem}
+        />
+        {item.changes.map(change => (
+          <FieldRow key={change.field} {...change} />
+        ))}
+      </CardList>
+    </>
   );
 }

@@ -9,6 +9,7 @@ import { Banner, Card, CardList, LoadingState, Section, Text } from '@/shared/ui
 import { hasOrderDetails, type MailMessage } from '../domain/mailMessage';
 import type { MailMessageViewModel } from '../hooks/useMailMessageScreen';
 import { FieldRow } from './FieldRow';
+import { ForwardingSteps } from './ForwardingSteps';
 import { OUTCOME_APPEARANCES } from './messageAppearance';
 import { MessageItems } from './MessageItems';
 
@@ -46,6 +47,11 @@ export function MessageDetails({ message, model }: MessageDetailsProps): ReactNo
         title={t(`outcome.${outcome}.title`)}
         message={t(`outcome.${outcome}.message`, { sender })}
       />
+      {outcome === 'unreadable' && model.verifiedSender && (
+        <Section title={t('help.title')}>
+          <ForwardingSteps email={model.verifiedSender} />
+        </Section>
+      )}
       <MessageItems message={message} model={model} />
       {hasOrderDetails(message) && (
         <Section title={t('message.details')}>

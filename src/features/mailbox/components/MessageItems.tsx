@@ -2,7 +2,7 @@ import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList, ChoiceRow, ListRow, Section } from '@/shared/ui';
+import { CardList, ChoiceRow, ListRow, Section, Text } from '@/shared/ui';
 
 import type { MailMessage } from '../domain/mailMessage';
 import type { MailMessageViewModel } from '../hooks/useMailMessageScreen';
@@ -53,6 +53,11 @@ export function MessageItems({ message, model }: MessageItemsProps): ReactNode {
             icon={Package}
             title={item.name}
             subtitle={item.projectName}
+            trailing={
+              <Text variant="bodyStrong" color="primary">
+                {t('actions.match')}
+              </Text>
+            }
             onPress={() => model.actions.assignItems([item.id])}
           />
         ))}

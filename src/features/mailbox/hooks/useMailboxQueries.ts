@@ -61,6 +61,6 @@ export function useMessageQuery(messageId: string): MessageQuery {
     text: data?.text,
     isMissing: hasErrorStatus(error, 404),
     hasFailed: error !== null,
-    refetch: () => void refetch(),
+    refetch,
   };
 }

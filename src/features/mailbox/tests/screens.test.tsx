@@ -60,7 +60,7 @@ describe('MailboxScreen', () => {
 
     fireEvent.press(button);
 
-    expect(await screen.findByText(/connection/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^You’re offline/)).toBeOnTheScreen();
     expect(screen.getByText('Harbor Plumbing')).toBeOnTheScreen();
   });
 });

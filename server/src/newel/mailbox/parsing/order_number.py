@@ -2,6 +2,7 @@
 
 import re
 
+from newel.mailbox.parsing.carrier_detection import find_sender_carrier
 from newel.mailbox.parsing.types import Document
 
 NUMBER = r"(?P<number>(?=[A-Z0-9./-]{0,20}\d)[A-Z0-9][A-Z0-9]*(?:[-/][A-Z0-9]+){0,5})"
@@ -21,7 +22,9 @@ PATTERNS = tuple(
     re.compile(rf"\b(?:{label}){SEPARATOR}{NUMBER}(?![\w%@]|[.,:]\d)", re.IGNORECASE | re.MULTILINE)
     for label in LABELS
 )
+REFERENCE_NUMBER = re.compile(rf"\b(?:reference|ref\b\.?){SEPARATOR}{NUMBER}", re.IGNORECASE)
 SUBJECT_NUMBER = re.compile(rf"\b(?:order|purchase)\b.{{0,60}}[#(] ?{NUMBER}", re.IGNORECASE)
+PURCHASE = re.compile(r"\b(?:order|purchase)\b", re.IGNORECASE)
 NOT_A_NUMBER = re.compile(
     r"\d{1,2}[-/]\d{1,2}(?:[-/]\d{2,4})?|20\d\d-\d\d-\d\d|(?:1-)?8\d\d-\d{3}-\d{4}"
     r"|\d+(?:st|nd|rd|th|am|pm|-[a-z]{2,})",
@@ -39,6 +42,9 @@ def find_order_number(document: Document) -> str | None:
         (SUBJECT_NUMBER, document.subject),
         *((pattern, document.full_text) for pattern in PATTERNS[1:]),
     ]
+    # A carrier's reference is the shipper's own code, which the user has never seen.
+    if not find_sender_carrier(document) and PURCHASE.search(document.full_text):
+        searches.append((REFERENCE_NUMBER, document.full_text))
     for pattern, text in searches:
         for match in pattern.finditer(text):
             if _is_order_number(match["number"]):

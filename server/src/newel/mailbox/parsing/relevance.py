@@ -23,7 +23,7 @@ OWN_ORDER = re.compile(
     r"\b(?:your|the) (?:\S+ ){0,4}(?:order|package|parcel|shipment|delivery|items?|purchase)\b"
     r"|\byour (?:\S+ ){1,4}(?:has|have|is|are|was|were|will) (?:\w+ ){0,2}"
     r"(?:shipped|delivered|delayed|cancell?ed|back-?ordered|running late|on (?:its|the|their) way)"
-    r"|^(?:ordered|shipped|delivered|dispatched):|^order (?:confirm|cancel)",
+    r"|^(?:ordered|shipped|delivered|dispatched):|^(?:order|purchase) (?:confirm|cancel)",
     re.IGNORECASE | re.MULTILINE,
 )
 PROMOTION = re.compile(

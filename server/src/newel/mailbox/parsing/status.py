@@ -22,6 +22,7 @@ MAX_SENTENCE_COUNT = 150
 MAX_SENTENCE_LENGTH = 400
 
 CLAUSE_BREAK = re.compile(r"[;!]|,? (?:but|so|however|because)\b| - ", re.IGNORECASE)
+SUBCLAUSE_BREAK = re.compile(r",| and | it(?= $)", re.IGNORECASE)
 STATUS_LABEL_BREAK = re.compile(r"(?<=status):?\n", re.IGNORECASE)
 # The month of May, and "no." for "number".
 NOT_A_MODAL = re.compile(r"\bMay(?= \d)|(?<=\d )May\b|\bno\.(?= ?\w*\d)", re.IGNORECASE)
@@ -84,7 +85,7 @@ def _is_asserted(match: re.Match[str]) -> bool:
     return not (
         is_question
         or CONDITION.search(clause_start)
-        or NEGATION_OR_MODAL.search(NOT_A_MODAL.sub("", clause_start).rpartition(",")[2])
+        or NEGATION_OR_MODAL.search(SUBCLAUSE_BREAK.split(NOT_A_MODAL.sub("", clause_start))[-1])
         or OTHER_SUBJECT.search(clause_start + match[0] + sentence[match.end() :][:4])
     )
 

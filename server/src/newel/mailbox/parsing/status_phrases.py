@@ -28,6 +28,8 @@ STATEMENTS: dict[OrderStatus, re.Pattern[str]] = {
         rf"{WE_HAVE}(?:had to cancel|cancell?ed|must cancel|need to cancel)",
         r"\b(?:we(?:'re| are) cancell?ing|had to (?:be cancell?ed|cancel)|you(?:'ve)? cancell?ed)",
         rf"\b{GOODS}(?:\(s\))?{REFERENCE} {ADVERB}cancell?ed",
+        r"(?<!or )(?<!otherwise )\b(?:your|this|the) (?:order|item) "
+        r"(?:will be|is being) cancell?ed",
         r"\bcancell?ed (?:this|your|the) (?:\S+ )?(?:order|item)",
         rf"^cancell?ed(?::| -| {GOODS})|{STATUS_LABEL}cancell?ed",
         r"\bcancell?ation (?:confirm\w+|notice|notification|of (?:your )?(?:order|item))",
@@ -57,6 +59,9 @@ STATEMENTS: dict[OrderStatus, re.Pattern[str]] = {
         r"\bpush(?:es|ed|ing) (?:\w+ ){0,3}(?:back|out)\b|\b(?:damaged|lost) in "
         r"(?:transit|shipping)",
         r"\b(?:won't|will not|can't|cannot) (?:be able to )?(?:make|meet) (?:the|your|our)\b",
+        r"\b(?:due to|because of) an? (?:\w+ ){0,2}delay\b|\bsorry (?:for|about) the wait\b",
+        r"\b(?:need|needs|taking) (?:a (?:little|bit) )?(?:more time|longer)\b|\bon hold\b",
+        r"\b(?:unavailable|out of stock|not (?:be )?available) until\b|\bis being held\b",
         r"\b(?:has|have) (?:delayed|slipped|pushed)\b|\bexperiencing delays (?:with|on) your\b",
         r"\b(?:won't|will not|no longer) (?:be )?(?:arriv|ship|ready|delivered)\w* "
         r"(?:on|by|as|until|in time)",
@@ -87,7 +92,8 @@ STATEMENTS: dict[OrderStatus, re.Pattern[str]] = {
         rf"\b{GOODS}{REFERENCE} (?:is )?{ADVERB}(?:shipped|d[ei]spatched)\b"
         r"(?! (?:from|by|to|separ))",
         rf"^(?:shipped|d[ei]spatched)(?::| -|!)|{STATUS_LABEL}(?:shipped|d[ei]spatched)",
-        r"\bon (?:its|it's|the|their|our) way\b|\bin transit\b|\ben route\b|\bout for delivery\b",
+        r"\bon (?:its|it's|the|their|our) way\b|\bin transit\b|\ben route\b|\bstops away\b"
+        r"|\bout for delivery\b",
         r"\b(?:ship(?:ping|ment)?|d[ei]spatch) (?:confirmation|notification|notice)\b(?! e-?mail)",
         r"\b(?:has|have) left (?:our|the) |\b(?:is|are) head(?:ed|ing) (?:your way|to you)",
         rf"{PERFECT_PASSIVE}(?:picked up|collected|tendered|handed (?:over|off|to)|loaded"
@@ -112,6 +118,10 @@ STATEMENTS: dict[OrderStatus, re.Pattern[str]] = {
 HINTS: dict[OrderStatus, re.Pattern[str]] = {
     OrderStatus.CANCELLED: _compile_alternatives(r"^cancell?ed\W*$"),
     OrderStatus.DELAYED: _compile_alternatives(
+        r"\b(?:new|revised|updated) (?:estimate|expected|arrival|lead time)|\bnow anticipate",
+        r"\b(?:date|delivery|arrival|eta) is now (?!confirmed|scheduled|booked|complete)",
+        r"\b(?:previous|original)(?:ly)? "
+        r"(?:estimate|expected|scheduled|promised|eta|delivery|date)",
         rf"\b(?:new|revised|updated|changed?(?: to| in)?(?: your)?) (?:\w+ ){{0,2}}{ARRIVAL_DATE}",
         rf"\b{ARRIVAL_DATE}.{{0,60}} (?:changed|moved|been (?:updated|revised))|\b"
         r"(?:new|revised) eta\b",
@@ -133,9 +143,10 @@ CONDITION = _compile_alternatives(
     r"\b(?:if|when|once|whenever|until|unless|after (?:your|it|the (?:item|order))|before|whether"
     r"|as soon as|in (?:the event|case)|should)\b",
 )
-# The same, but only since the last comma: "We could not verify it, and it was cancelled."
+# The same, but only since the last comma or "and": "We could not verify it, and it was cancelled."
 NEGATION_OR_MODAL = _compile_alternatives(
-    r"\b(?:may|might|could|can|avoid|prevent|no|never|not|sometimes|occasionally|any)\b",
+    r"\b(?:may|might|could|can(?! confirm)|avoid|prevent|no|never|not|sometimes|occasionally"
+    r"|any)\b",
     r"\b(?:almost|possible|potential|some (?:orders|shipments|deliveries|carriers))\b",
     r"\b(?:will|'ll) (?:\w+ ){0,2}(?:e-?mail|send|receive|get|notify|let|text|contact|call)\b",
     r"\b(?:has|have|was|were|is|are)n't\b|\b(?:orders|items|products) (?:that|which) $",

@@ -48,7 +48,7 @@ LINK_PARAMETER = re.compile(
 )
 BARE_NUMBER = re.compile(r"(?<![\w-])(?:\d{4}(?: \d{4}){2,7}(?: \d{2})?|[0-9A-Z]{10,34})(?![\w-])")
 OTHER_LABEL = re.compile(
-    r"\b(?:order|reference|invoice|account|phone|tel|call|sku|item|model|upc"
+    r"\b(?:order|reference|invoice|account|phone|tel|call|sku|model|upc"
     r"|po)\b[^\d\n]{0,12}\s?$",
     re.IGNORECASE,
 )

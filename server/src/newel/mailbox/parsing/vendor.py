@@ -37,7 +37,8 @@ NAME_PATTERNS = tuple(
     re.compile(pattern, re.MULTILINE)
     for pattern in (
         rf"^(?i:shipper|sender|seller|merchant|retailer|vendor|sold by)(?i: name)?:?\s{NAME}",
-        rf"\b{GOODS}(?: (?:number |no\. )?#?[\w-]*\d[\w-]*)? (?i:from|with|sent by) {NAME}",
+        rf"\b{GOODS}(?: (?:number |no\. )?#?[\w-]*\d[\w-]*)? (?i:(?:for you )?from|with"
+        rf"|sent by) {NAME}",
         rf"\b(?i:shopping (?:at|with)|ordering from|choosing|on behalf of) {NAME}",
         rf"\b(?i:your) {NAME} {GOODS}\b",
         rf"^(?i:(?:ship(?:ped)? )?from):?\s{NAME}",
