@@ -40,6 +40,9 @@ export function useCodeForm(email: string, onSignedIn?: () => void): CodeForm {
       await signIn(grant);
     },
     onSuccess: onSignedIn,
+    onError: error => {
+      if (hasErrorCode(error, 'invalid_code')) setCode('');
+    },
   });
 
   function verifyCode(enteredCode: string): void {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { FormError } from '@/features/auth';
 import {
@@ -8,6 +9,7 @@ import {
   Footer,
   Screen,
   ScrollBody,
+  Section,
   SegmentedControl,
   SelectField,
   StackHeader,
@@ -31,11 +33,13 @@ export function CreateHomeScreen(): ReactNode {
     <Screen>
       <StackHeader isModal />
       <ScrollBody>
-        <EmptyState
-          illustration={<HouseIllustration />}
-          title={t('create.title')}
-          message={t('create.message')}
-        />
+        <View className="pb-3">
+          <EmptyState
+            illustration={<HouseIllustration />}
+            title={t('create.title')}
+            message={t('create.message')}
+          />
+        </View>
         <TextField
           label={t('fields.name')}
           selectTextOnFocus
@@ -43,7 +47,9 @@ export function CreateHomeScreen(): ReactNode {
           {...nameField}
         />
         <SelectField label={t('fields.currency')} options={currencyChoices} {...currencyField} />
-        <SegmentedControl label={t('fields.units')} options={unitChoices} {...unitsField} />
+        <Section title={t('fields.units')}>
+          <SegmentedControl label={t('fields.units')} options={unitChoices} {...unitsField} />
+        </Section>
       </ScrollBody>
       <Footer>
         <FormError message={form.error} />

@@ -90,9 +90,10 @@ export class UserRuntime {
     if (isActive) {
       // A failed renewal is repeated on the next foreground or reconnection.
       this.session.renewIfDue(this.api).catch(() => undefined);
-    }
-    if (this.canConnect()) {
       this.refresh();
+    } else {
+      // On the way to the background, this sends what is left before the system suspends the app.
+      this.engine.syncNow();
     }
   }
 
