@@ -1,4 +1,4 @@
-import type { CreateFields, EntityName, UpdateFields } from './entities';
+import type { CreateFields, EntityName, UpdateFields, Row } from './entities';
 
 export interface CreateChange<Entity extends EntityName = EntityName> {
   operation: 'create';
@@ -51,4 +51,16 @@ export function deleteRow<Entity extends EntityName>(entity: Entity, id: string)
 /** Reverts a deletion. It has no effect on a row that is not deleted. */
 export function restoreRow(entity: EntityName, id: string): Change {
   return updateRow(entity, id, { deletedAt: null });
+}
+
+/** Updates only the `fields` that differ from `row`, so that another device's edits to the rest stay. */
+export function updateChangedFields<Entity extends EntityName>(
+  entity: Entity,
+  row: Row<Entity>,
+  fields: UpdateFields<Entity>,
+): Change<Entity> {
+  const changedEntries = Object.entries(fields).filter(
+    ([name, value]) => value !== row[name as keyof Row<Entity>],
+  );
+  return updateRow(entity, row.id, Object.fromEntries(changedEntries) as UpdateFields<Entity>);
 }
