@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DateField, MoneyField, SegmentedControl, TextField, useFormField } from '@/shared/ui';
+
+import { EXPENSE_KINDS, isLaborKind } from '../../domain/categories';
+import type { ExpenseFormState } from '../../hooks/useExpenseForm';
+import type { ExpenseSubject } from '../../hooks/useExpenseSubject';
+import { LaborFields, PurchaseFields } from './ExpenseLinkFields';
+
+interface ExpenseFieldsProps {
+  subject: ExpenseSubject;
+  form: ExpenseFormState;
+}
+
+/** A refund keeps the kind and links of the expense that it refunds. */
+export function ExpenseFields({ subject, form }: ExpenseFieldsProps): ReactNode {
+  const { t } = useTranslation('budget');
+  const { control } = form;
+  const { draft, expense, isRefund } = subject;
+  const kindField = useFormField(control, 'details.kind');
+  const isLinked = draft.itemId !== null || draft.laborEntryId !== null;
+  const LinkFields = isLaborKind(kindField.value) ? LaborFields : PurchaseFields;
+
+  return (
+    <>
+      {!isRefund && (
+        <SegmentedControl
+          label={t('expense.kindLabel')}
+          options={EXPENSE_KINDS.map(kind => ({ value: kind, label: t(`expense.kind.${kind}`) }))}
+          value={kindField.value}
+          onChange={kindField.onChange}
+        />
+      )}
+      <MoneyField
+        label={t('amount')}
+        autoFocus={!expense}
+        hint={isRefund ? t(isLinked ? 'refund.linkedHint' : 'refund.hint') : undefined}
+        {...useFormField(control, 'amount')}
+      />
+      <TextField
+        label={t('expense.description')}
+        {...useFormField(control, 'details.description')}
+      />
+      {!isRefund && <LinkFields form={form} />}
+      <DateField label={t('expense.date')} {...useFormField(control, 'details.date')} />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Project } from '@/shared/domain/entities';
+import { useFormatters } from '@/shared/i18n/useFormatters';
+import { Badge, Card, StatRow, Text, useTextMinWidth, type Tone } from '@/shared/ui';
+
+import type { ProjectCosts } from '../../domain/projectCosts';
+import { computeContingency, listExceededThresholds } from '../../domain/thresholds';
+import { SpendingChart } from './SpendingChart';
+
+const THRESHOLD_TONES = { total: 'warning', contingency: 'destructive' } as const;
+/** A longer amount, such as "$127,340.50", does not fit beside the chart at the figure size. */
+const MAX_FIGURE_LENGTH = 8;
+
+interface BudgetSummaryProps {
+  project: Project;
+  costs: ProjectCosts;
+}
+
+export function BudgetSummary({ project, costs }: BudgetSummaryProps): ReactNode {
+  const { t } = useTranslation('budget');
+  const { money, currency } = useFormatters();
+  const textMinWidth = useTextMinWidth(110);
+  const { budgetTotal } = project;
+  const exceeded = listExceededThresholds(project, currency, costs.forecast).pop();
+  const withinBudgetTone: Tone = budgetTotal > 0 ? 'success' : 'neutral';
+  const spentText = money(costs.spent);
+
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-3 p-4">
+        <SpendingChart costs={costs} total={budgetTotal || costs.forecast} />
+        <View className="flex-1 items-start" style={textMinWidth}>
+          <Text
+            variant={spentText.length > MAX_FIGURE_LENGTH ? 'title' : 'figure'}
+            color={budgetTotal > 0 && costs.spent > budgetTotal ? 'destructive' : 'foreground'}
+            className="max-w-full"
+          >
+            {spentText}
+          </Text>
+          <Text variant="secondary" className="pb-2">
+            {budgetTotal > 0
+              ? t('summary.ofTotal', { amount: money(budgetTotal) })
+              : t('summary.noBudget')}
+          </Text>
+          <Badge
+            tone={exceeded ? THRESHOLD_TONES[exceeded.kind] : withinBudgetTone}
+            label={t('summary.headingFor', { amount: money(costs.forecast) })}
+          />
+          {exceeded && (
+            <Text variant="label" color={THRESHOLD_TONES[exceeded.kind]} className="pt-1.5">
+              {t(`summary.excess.${exceeded.kind}`, {
+                amount: money(costs.forecast - exceeded.amount),
+              })}
+            </Text>
+          )}
+        </View>
+      </View>
+      <StatRow
+        stats={[
+          { label: t('stillToPay'), value: money(costs.stillToPay) },
+          { label: t('notOrdered'), value: money(costs.notOrdered) },
+          { label: t('contingency'), value: money(computeContingency(project, currency)) },
+        ]}
+      />
+    </Card>
+  );
+}

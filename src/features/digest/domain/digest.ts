@@ -1,0 +1,54 @@
+import { listUpcomingPayments } from '@/features/budget';
+import { createOrderTimingLookup, isProjectOpen, readSchedule } from '@/features/schedule';
+import { addDays, type CalendarDate } from '@/shared/domain/calendarDate';
+import type { HomeReader } from '@/shared/domain/homeReader';
+
+/** A digest names what is late, due that day, or due within this many days after it. */
+const NOTICE_DAY_COUNT = 2;
+
+interface Deadline {
+  name: string;
+  date: CalendarDate;
+}
+
+export interface Digest {
+  date: CalendarDate;
+  /** Item names, most urgent first. */
+  orders: string[];
+  /** Labor entry names, most urgent first. */
+  payments: string[];
+}
+
+function listOrderDeadlines(reader: HomeReader, today: CalendarDate): Deadline[] {
+  return reader
+    .listRows('project')
+    .filter(isProjectOpen)
+    .flatMap(project => {
+      const getOrderTiming = createOrderTimingLookup(readSchedule(reader, project), today);
+      return reader.listRowsBy('item', 'projectId', project.id).flatMap(item => {
+        const timing = item.status === 'to_order' ? getOrderTiming(item) : null;
+        return timing ? { name: item.name, date: timing.orderByDate } : [];
+      });
+    })
+    .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
+}
+
+function listNamesDueBy(deadlines: readonly Deadline[], lastDate: CalendarDate): string[] {
+  return deadlines.filter(({ date }) => date <= lastDate).map(({ name }) => name);
+}
+
+/** The digests of `dayCount` days from `today`, if nothing changes. An empty day has none. */
+export function listDigests(reader: HomeReader, today: CalendarDate, dayCount: number): Digest[] {
+  const orders = listOrderDeadlines(reader, today);
+  const payments = listUpcomingPayments(reader).flatMap(({ entry, dueDate }) =>
+    dueDate ? { name: entry.name, date: dueDate } : [],
+  );
+  return Array.from({ length: dayCount }, (_, dayIndex) => {
+    const lastDate = addDays(today, dayIndex + NOTICE_DAY_COUNT);
+    return {
+      date: addDays(today, dayIndex),
+      orders: listNamesDueBy(orders, lastDate),
+      payments: listNamesDueBy(payments, lastDate),
+    };
+  }).filter(digest => digest.orders.length + digest.payments.length > 0);
+}

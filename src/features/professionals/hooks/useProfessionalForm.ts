@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { createRow, deleteRow, updateChangedFields } from '@/shared/domain/changes';
+import type { Professional } from '@/shared/domain/entities';
+import { createId } from '@/shared/domain/ids';
+import { useCommit } from '@/shared/sync';
+
+const MIN_PHONE_DIGIT_COUNT = 3;
+
+interface ProfessionalValues {
+  name: string;
+  trade: string;
+  phone: string;
+  projectIds: string[];
+}
+
+export interface ProfessionalFormOptions {
+  professional?: Professional;
+  /** Selected in advance for a new professional. */
+  projectId?: string;
+  onCreate?: (professionalId: string) => void;
+}
+
+interface ProfessionalForm {
+  form: UseFormReturn<ProfessionalValues>;
+  saveProfessional: (values: ProfessionalValues) => Promise<boolean>;
+  deleteProfessional: (target: Professional) => Promise<boolean>;
+}
+
+function isBlankOrDialable(phone: string): boolean {
+  return phone === '' || phone.replace(/\D/g, '').length >= MIN_PHONE_DIGIT_COUNT;
+}
+
+export function useProfessionalForm({
+  professional,
+  projectId,
+  onCreate,
+}: ProfessionalFormOptions): ProfessionalForm {
+  const { t } = useTranslation(['professionals', 'common']);
+  const commit = useCommit();
+  const schema = z.object({
+    name: z.string().trim().min(1, t('common:nameRequired')),
+    trade: z.string().trim(),
+    phone: z.string().trim().refine(isBlankOrDialable, t('phoneInvalid')),
+    projectIds: z.array(z.string()),
+  });
+  const form = useForm<ProfessionalValues>({
+    resolver: zodResolver(schema),
+    defaultValues: {
+      name: professional?.name ?? '',
+      trade: professional?.trade ?? '',
+      phone: professional?.phone ?? '',
+      projectIds: professional?.projectIds ?? (projectId ? [projectId] : []),
+    },
+  });
+
+  const saveProfessional = async (values: ProfessionalValues): Promise<boolean> => {
+    const fields = { ...values, phone: values.phone || null };
+    if (professional) return commit([updateChangedFields('professional', professional, fields)]);
+    const id = createId();
+    const wasSaved = await commit([createRow('professional', id, fields)]);
+    if (wasSaved) onCreate?.(id);
+    return wasSaved;
+  };
+
+  return {
+    form,
+    saveProfessional,
+    deleteProfessional: ({ id, name }) =>
+      commit([deleteRow('professional', id)], { undoMessage: t('deleted', { name }) }),
+  };
+}
