@@ -1,15 +1,18 @@
 import { accountStrings } from '@/features/account';
 import { authStrings } from '@/features/auth';
+import { budgetStrings } from '@/features/budget';
 import { checklistStrings } from '@/features/checklist';
 import { checklistTransferStrings } from '@/features/checklist-transfer';
 import { dashboardStrings } from '@/features/dashboard';
 import { deliveriesStrings } from '@/features/deliveries';
+import { digestStrings } from '@/features/digest';
 import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
 import { itemDetailStrings } from '@/features/item-detail';
 import { mailboxStrings } from '@/features/mailbox';
 import { notificationsStrings } from '@/features/notifications';
 import { plansStrings } from '@/features/plans';
+import { professionalsStrings } from '@/features/professionals';
 import { projectWorkspaceStrings } from '@/features/project-workspace';
 import { projectsStrings } from '@/features/projects';
 import { roomsStrings } from '@/features/rooms';
@@ -22,16 +25,19 @@ import { templatesStrings } from '@/features/templates';
 export const featureStrings = {
   account: accountStrings,
   auth: authStrings,
+  budget: budgetStrings,
   checklist: checklistStrings,
   checklistTransfer: checklistTransferStrings,
   dashboard: dashboardStrings,
   deliveries: deliveriesStrings,
+  digest: digestStrings,
   forecast: forecastStrings,
   homes: homesStrings,
   itemDetail: itemDetailStrings,
   mailbox: mailboxStrings,
   notifications: notificationsStrings,
   plans: plansStrings,
+  professionals: professionalsStrings,
   projectWorkspace: projectWorkspaceStrings,
   projects: projectsStrings,
   rooms: roomsStrings,

@@ -1,4 +1,5 @@
 import { authRoutes } from '@/features/auth';
+import { budgetRoutes } from '@/features/budget';
 import { checklistTransferRoutes } from '@/features/checklist-transfer';
 import { deliveriesRoutes } from '@/features/deliveries';
 import { forecastRoutes } from '@/features/forecast';
@@ -6,6 +7,7 @@ import { homesRoutes } from '@/features/homes';
 import { itemDetailRoutes } from '@/features/item-detail';
 import { mailboxRoutes } from '@/features/mailbox';
 import { plansRoutes } from '@/features/plans';
+import { professionalsRoutes } from '@/features/professionals';
 import { projectWorkspaceRoutes } from '@/features/project-workspace';
 import { projectsRoutes } from '@/features/projects';
 import { roomsRoutes } from '@/features/rooms';
@@ -15,6 +17,7 @@ import { syncStatusRoutes } from '@/features/sync-status';
 /** The stack screens of each feature. */
 export const featureRoutes = {
   ...authRoutes,
+  ...budgetRoutes,
   ...checklistTransferRoutes,
   ...deliveriesRoutes,
   ...forecastRoutes,
@@ -22,6 +25,7 @@ export const featureRoutes = {
   ...itemDetailRoutes,
   ...mailboxRoutes,
   ...plansRoutes,
+  ...professionalsRoutes,
   ...projectWorkspaceRoutes,
   ...projectsRoutes,
   ...roomsRoutes,

@@ -39,5 +39,7 @@ export function isItemCommitted(item: Item): boolean {
 export function listUnpaidPricedItems(reader: HomeReader, projectId: string): Item[] {
   return reader
     .listRowsBy('item', 'projectId', projectId)
-    .filter(item => item.actualCost && reader.listRowsBy('expense', 'itemId', item.id).length === 0);
+    .filter(
+      item => item.actualCost && reader.listRowsBy('expense', 'itemId', item.id).length === 0,
+    );
 }

@@ -8,10 +8,7 @@ import { isLaborKind, toItemCategory } from './categories';
 
 export type ExpenseLinks = Pick<Expense, 'itemId' | 'laborEntryId'>;
 
-export type ExpenseDraft = Omit<
-  Expense,
-  'id' | 'homeId' | 'revision' | 'timestamps' | 'deletedAt'
->;
+export type ExpenseDraft = Omit<Expense, 'id' | 'homeId' | 'revision' | 'timestamps' | 'deletedAt'>;
 
 export function createBlankDraft(projectId: string, date: CalendarDate): ExpenseDraft {
   return {

@@ -4,5 +4,6 @@ import type { CostCategory } from '../domain/categories';
 
 export function useCategoryLabel(): (category: CostCategory) => string {
   const { t } = useTranslation(['budget', 'checklist']);
-  return category => (category === 'labor' ? t('labor.title') : t(`checklist:category.${category}`));
+  return category =>
+    category === 'labor' ? t('labor.title') : t(`checklist:category.${category}`);
 }

@@ -44,7 +44,8 @@ export function usePriceForm(item: Item): PriceForm {
     })
     .refine(
       ({ price, payment, deposit }) =>
-        payment !== 'deposit' || (deposit !== null && deposit > 0 && paid + deposit <= (price ?? 0)),
+        payment !== 'deposit' ||
+        (deposit !== null && deposit > 0 && paid + deposit <= (price ?? 0)),
       { path: ['deposit'], error: t('price.depositInvalid') },
     );
   const form = useForm<PriceEntry>({

@@ -49,7 +49,9 @@ function LaborEntryDetails({ entry }: { entry: LaborEntry }): ReactNode {
 
   const deleteEntry = (): void => {
     navigation.goBack();
-    void commit(buildLaborEntryDeletion(reader, entry), { undoMessage: t('deletedNamed', { name }) });
+    void commit(buildLaborEntryDeletion(reader, entry), {
+      undoMessage: t('deletedNamed', { name }),
+    });
   };
   const actions: MenuAction[] = [];
   if (canEdit) actions.push({ label: t('labor.edit'), icon: Pencil, onPress: sheet.open });
@@ -113,7 +115,9 @@ function LaborEntryDetails({ entry }: { entry: LaborEntry }): ReactNode {
   );
 }
 
-export function LaborEntryScreen({ route }: StaticScreenProps<{ laborEntryId: string }>): ReactNode {
+export function LaborEntryScreen({
+  route,
+}: StaticScreenProps<{ laborEntryId: string }>): ReactNode {
   const entry = useRow('laborEntry', route.params.laborEntryId);
   return entry ? <LaborEntryDetails entry={entry} /> : <MissingRowScreen />;
 }

@@ -40,7 +40,11 @@ describe('buildPriceEntry', () => {
   });
 
   it('corrects the payment of a mistyped price', () => {
-    const costs = computeCostsAfter({ item: [item] }, enterPrice({}), enterPrice({ price: 142_000 }));
+    const costs = computeCostsAfter(
+      { item: [item] },
+      enterPrice({}),
+      enterPrice({ price: 142_000 }),
+    );
 
     expect(costs.spent).toBe(142_000);
   });

@@ -29,7 +29,9 @@ describe('listDigests', () => {
   });
 
   it('omits an ordered item', () => {
-    expect(listDigestsFrom('2026-10-10', 1, { item: [{ ...sink, status: 'ordered' }] })).toEqual([]);
+    expect(listDigestsFrom('2026-10-10', 1, { item: [{ ...sink, status: 'ordered' }] })).toEqual(
+      [],
+    );
   });
 
   it('omits an archived project', () => {

@@ -8,7 +8,7 @@ import type { Professional } from '@/shared/domain/entities';
 import { createId } from '@/shared/domain/ids';
 import { useCommit } from '@/shared/sync';
 
-const MIN_PHONE_DIGIT_COUNT = 3;
+import { isBlankOrDialable } from '../domain/phone';
 
 interface ProfessionalValues {
   name: string;
@@ -28,10 +28,6 @@ interface ProfessionalForm {
   form: UseFormReturn<ProfessionalValues>;
   saveProfessional: (values: ProfessionalValues) => Promise<boolean>;
   deleteProfessional: (target: Professional) => Promise<boolean>;
-}
-
-function isBlankOrDialable(phone: string): boolean {
-  return phone === '' || phone.replace(/\D/g, '').length >= MIN_PHONE_DIGIT_COUNT;
 }
 
 export function useProfessionalForm({

@@ -39,7 +39,12 @@ export function ExpenseRow({ expense }: { expense: Expense }): ReactNode {
       {...getAppearance(category, isRefund)}
       title={expense.description || t(`expense.kind.${expense.kind}`)}
       subtitle={`${format.date(expense.date)} · ${detail}`}
-      trailing={<><RowSyncMarker rowId={expense.id} /><AmountText amount={expense.amount} /></>}
+      trailing={
+        <>
+          <RowSyncMarker rowId={expense.id} />
+          <AmountText amount={expense.amount} />
+        </>
+      }
       onPress={() => navigation.navigate('ExpenseEditor', { expenseId: expense.id })}
     />
   );

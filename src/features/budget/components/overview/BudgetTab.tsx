@@ -37,7 +37,11 @@ function BudgetSections({ project, overview, onEditLimits }: BudgetSectionsProps
   return (
     <>
       {!canEdit && (
-        <UpgradeBanner reason="budget" title={t('readOnly.title')} message={t('readOnly.message')} />
+        <UpgradeBanner
+          reason="budget"
+          title={t('readOnly.title')}
+          message={t('readOnly.message')}
+        />
       )}
       <BudgetAlertBanner project={project} />
       <BudgetSummary project={project} costs={overview.costs} />
@@ -72,7 +76,9 @@ function ProjectBudget({ project }: { project: Project }): ReactNode {
   return (
     <>
       <ScrollBody>
-        {state === 'locked' && <LockedFeature reason="budget" illustration={<BudgetIllustration />} />}
+        {state === 'locked' && (
+          <LockedFeature reason="budget" illustration={<BudgetIllustration />} />
+        )}
         {state === 'empty' && (
           <EmptyState
             illustration={<BudgetIllustration />}

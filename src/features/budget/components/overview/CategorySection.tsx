@@ -23,7 +23,9 @@ export function CategorySection({ projectId, categories }: CategorySectionProps)
   if (categories.length === 0) return null;
 
   const toggleAction = {
-    label: isExpanded ? t('category.showFewer') : t('category.showAll', { count: categories.length }),
+    label: isExpanded
+      ? t('category.showFewer')
+      : t('category.showAll', { count: categories.length }),
     onPress: () => setIsExpanded(!isExpanded),
   };
   return (

@@ -16,7 +16,10 @@ interface MarkPaidOfferProps {
   items: readonly Item[];
 }
 
-function MarkPaidSheet({ items, onClose }: MarkPaidOfferProps & { onClose: () => void }): ReactNode {
+function MarkPaidSheet({
+  items,
+  onClose,
+}: MarkPaidOfferProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation('budget');
   const format = useFormatters();
   const reader = useHomeReader();

@@ -38,7 +38,7 @@ export function SpendingChart({ costs, total }: SpendingChartProps): ReactNode {
       role="img"
       aria-label={t('summary.chartLabel', { percent })}
       className="aspect-square items-center justify-center"
- style={useTextMinWidth(SIZE)}
+      style={useTextMinWidth(SIZE)}
     >
       <View className="absolute h-full w-full -rotate-90">
         <Svg width="100%" height="100%" viewBox={`0 0 ${SIZE} ${SIZE}`}>
