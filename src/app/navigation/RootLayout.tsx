@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useBudgetAlerts } from '@/features/budget';
+import { DigestScheduler } from '@/features/digest';
 import { NotificationEffects } from '@/features/notifications';
 import { useEntitlementSync, usePaywallOnRefusal } from '@/features/plans';
 import { useIsSignedIn } from '@/shared/sync';
@@ -7,11 +9,12 @@ import { useIsSignedIn } from '@/shared/sync';
 import { useIncomingLinks } from './useIncomingLinks';
 
 /** Runs the work that continues on every screen while a user is signed in. */
-function SignedInEffects(): null {
+function SignedInEffects(): ReactNode {
   useIncomingLinks();
   usePaywallOnRefusal();
   useEntitlementSync();
-  return null;
+  useBudgetAlerts();
+  return <DigestScheduler />;
 }
 
 export function RootLayout({ children }: { children: ReactNode }): ReactNode {

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { PasskeyOffer } from '@/features/auth';
+import { BudgetAlertBanners, ProjectBudgetBar, UpcomingPaymentsSection } from '@/features/budget';
 import { DeliveriesSection } from '@/features/deliveries';
+import { DigestBanner } from '@/features/digest';
 import { ForecastBanners, OrderNextSection } from '@/features/forecast';
 import { LapseBanner } from '@/features/plans';
 import { PastProjectsSection, ProjectTile } from '@/features/projects';
@@ -12,7 +14,7 @@ import { NoProjectState } from './NoProjectState';
 import { ShortcutsButton } from './ShortcutsButton';
 
 export function OverviewBody(): ReactNode {
-  const { openProjects, hasPastProjects, canEdit, refresh } = useOverview();
+  const { openProjects, editableProjects, hasPastProjects, canEdit, refresh } = useOverview();
   const hasOpenProjects = openProjects.length > 0;
   const hasShortcuts = hasOpenProjects && canEdit;
 
@@ -20,20 +22,25 @@ export function OverviewBody(): ReactNode {
     <>
       <ScrollBody hasFloatingButton={hasShortcuts} onRefresh={refresh}>
         <LapseBanner />
+        <BudgetAlertBanners />
         <ForecastBanners />
+        <DigestBanner />
         {openProjects.map(project => (
-          <ProjectTile key={project.id} project={project} />
+          <ProjectTile key={project.id} project={project}>
+            <ProjectBudgetBar project={project} />
+          </ProjectTile>
         ))}
         {hasOpenProjects ? (
           <OrderNextSection />
         ) : (
           <NoProjectState hasPastProjects={hasPastProjects} />
         )}
+        <UpcomingPaymentsSection />
         <DeliveriesSection />
         <PasskeyOffer />
         <PastProjectsSection />
       </ScrollBody>
-      {hasShortcuts && <ShortcutsButton />}
+      {hasShortcuts && <ShortcutsButton editableProjects={editableProjects} />}
     </>
   );
 }

@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Project } from '@/shared/domain/entities';
 import { ActionSheet, FloatingButton, useDisclosure } from '@/shared/ui';
 
 import { useShortcuts } from '../hooks/useShortcuts';
 
-export function ShortcutsButton(): ReactNode {
+export function ShortcutsButton({
+  editableProjects,
+}: {
+  editableProjects: readonly Project[];
+}): ReactNode {
   const { t } = useTranslation('dashboard');
-  const shortcuts = useShortcuts();
+  const { createExpenseShortcut, checkIn, measureRoom, newProject } = useShortcuts();
   const sheet = useDisclosure();
   return (
     <>
@@ -15,7 +20,12 @@ export function ShortcutsButton(): ReactNode {
       {sheet.isOpen && (
         <ActionSheet
           title={t('shortcuts.title')}
-          actions={Object.values(shortcuts)}
+          actions={[
+            ...editableProjects.map(createExpenseShortcut),
+            checkIn,
+            measureRoom,
+            newProject,
+          ]}
           onClose={sheet.close}
         />
       )}

@@ -6,6 +6,7 @@ import { useActiveHome, useRows, useSyncEngine } from '@/shared/sync';
 
 interface Overview {
   openProjects: readonly Project[];
+  editableProjects: readonly Project[];
   hasPastProjects: boolean;
   canEdit: boolean;
   refresh: () => Promise<void>;
@@ -13,6 +14,7 @@ interface Overview {
 
 export function useOverview(): Overview {
   const engine = useSyncEngine();
+  const capabilities = useActiveHome()?.capabilities;
   const projects = useRows('project');
   const openProjects = useMemo(
     () =>
@@ -23,8 +25,11 @@ export function useOverview(): Overview {
   );
   return {
     openProjects,
+    editableProjects: openProjects.filter(
+      ({ id }) => !capabilities?.readOnlyProjectIds.includes(id),
+    ),
     hasPastProjects: projects.length > openProjects.length,
-    canEdit: useActiveHome()?.capabilities.canEdit ?? false,
+    canEdit: capabilities?.canEdit ?? false,
     refresh: () => engine.syncNow(),
   };
 }

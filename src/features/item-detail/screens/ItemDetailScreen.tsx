@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ItemCostSection } from '@/features/budget';
 import {
   ItemDetailsSection,
   ItemHeading,
@@ -38,6 +39,7 @@ export function ItemDetailScreen({ route }: StaticScreenProps<{ itemId: string }
         <ItemDelayBanner item={item} />
         <ItemTip itemId={itemId} />
         <ItemOrderSection itemId={itemId} />
+        <ItemCostSection item={item} />
         <ItemDeliverySection item={item} />
         <ItemDetailsSection itemId={itemId} />
         <ItemCalculationSection itemId={itemId} />

@@ -42,9 +42,9 @@ export function ActionSheet({ title, message, actions, onClose }: ActionSheetPro
       onDismiss={chosenAction ? () => runAction(chosenAction) : undefined}
     >
       <CardList>
-        {actions.map(action => (
+        {actions.map((action, index) => (
           <ListRow
-            key={action.label}
+            key={index}
             title={action.label}
             titleColor={action.tone === 'destructive' ? 'destructive' : undefined}
             subtitle={action.description}
