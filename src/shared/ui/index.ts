@@ -20,7 +20,7 @@ export { ScrollBody } from './layout/ScrollBody';
 export { StackHeader } from './layout/StackHeader';
 export { TabHeader } from './layout/TabHeader';
 export { useBottomInset } from './layout/useBottomInset';
-export { useDiscardGuard } from './layout/useDiscardGuard';
+export { useDiscardConfirmation, useDiscardGuard } from './layout/useDiscardGuard';
 export { usePullToRefresh } from './layout/usePullToRefresh';
 export { useTextMinWidth } from './layout/useTextMinWidth';
 export { CardList, CardSlice } from './lists/CardList';
@@ -36,6 +36,7 @@ export {
 } from './lists/editableRows';
 export { GroupedList } from './lists/GroupedList';
 export { ListRow, type ListRowProps } from './lists/ListRow';
+export { RowBody } from './lists/RowBody';
 export { Section, SectionHeader } from './lists/Section';
 export { StatRow, type Stat } from './lists/StatRow';
 export { SwitchRow } from './lists/SwitchRow';
