@@ -18,7 +18,7 @@ export interface ListRowProps {
   tone?: Tone;
   /** Replaces the icon tile, for a thumbnail or a swatch. */
   leading?: ReactNode;
-  /** Content that is not itself a control, such as a badge or an amount. Replaces the chevron. */
+  /** Content that is not itself a control, such as a badge or an amount. Even null replaces the chevron. */
   trailing?: ReactNode;
   /** Controls with their own touch targets, outside the row's. */
   leadingControl?: ReactNode;
@@ -63,7 +63,9 @@ export function ListRow({
           </View>
           {trailing}
         </View>
-        {onPress && !trailing && !trailingControl && <Icon icon={ChevronRight} size={18} />}
+        {onPress && trailing === undefined && !trailingControl && (
+          <Icon icon={ChevronRight} size={18} />
+        )}
       </RowBody>
       {trailingControl && <View className="pr-1.5">{trailingControl}</View>}
     </View>

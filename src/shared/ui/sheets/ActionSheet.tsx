@@ -50,6 +50,7 @@ export function ActionSheet({ title, message, actions, onClose }: ActionSheetPro
             subtitle={action.description}
             icon={action.icon}
             tone={action.tone}
+            trailing={null}
             onPress={() => chooseAction(action)}
           />
         ))}
