@@ -35,9 +35,11 @@ def set_plan(
 
 async def _store_plan(email: str, plan: Plan, expires_at: datetime | None) -> None:
     settings = load_settings(ProductionSettings)
-    async with open_production_context(settings) as context:
-        async with open_transaction(context) as transaction:
-            user = await find_user(transaction, email)
-            if user is None:
-                raise typer.BadParameter(f"no account has the address {email}", param_hint="EMAIL")
-            await change_plan(transaction, user, plan, expires_at)
+    async with (
+        open_production_context(settings) as context,
+        open_transaction(context) as transaction,
+    ):
+        user = await find_user(transaction, email)
+        if user is None:
+            raise typer.BadParameter(f"no account has the address {email}", param_hint="EMAIL")
+        await change_plan(transaction, user, plan, expires_at)

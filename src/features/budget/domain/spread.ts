@@ -1,4 +1,4 @@
-import { findTemplateItem, getProjectTemplate } from '@/features/templates';
+import { findTemplateItem, getProjectTemplate, listTemplateItems } from '@/features/templates';
 import { sumBy } from '@/shared/domain/decimal';
 import type { Project } from '@/shared/domain/entities';
 import type { HomeReader } from '@/shared/domain/homeReader';
@@ -44,6 +44,12 @@ function listLaborTargets(reader: HomeReader, project: Project): SpreadTarget[] 
     .map(({ id }) => ({ entity: 'laborEntry', id, sharePct: laborCostPct / entries.length }));
 }
 
+/** A template's shares add up to a little under 100, because fees are not items. */
+function sumTemplatePct({ templateKey }: Project): number {
+  const template = getProjectTemplate(templateKey);
+  return template.laborCostPct + sumBy(listTemplateItems(template), item => item.costPct);
+}
+
 /**
  * Gives each unpriced item and labor entry its template share of the budget. The shares are scaled
  * down when less than their sum is left, so the forecast never ends above the total.
@@ -56,7 +62,7 @@ export function computeSpread(
   const targets = [...listItemTargets(reader, project), ...listLaborTargets(reader, project)];
   const totalPct = sumBy(targets, target => target.sharePct);
   const unassigned = project.budgetTotal - computeProjectCosts(reader, project.id).forecast;
-  const pool = Math.min(unassigned, (project.budgetTotal * totalPct) / 100);
+  const pool = Math.min(unassigned, (project.budgetTotal * totalPct) / sumTemplatePct(project));
   if (pool <= 0) return [];
 
   // Rounding the running total, not each share, makes the shares add up exactly.
