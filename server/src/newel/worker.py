@@ -13,7 +13,6 @@ from newel.context import AppContext
 from newel.files import jobs as files
 from newel.mailbox import jobs as mailbox
 from newel.members import jobs as members
-from newel.proposals import jobs as proposals
 from newel.push import jobs as push
 from newel.recalls import jobs as recalls
 from newel.users import jobs as users
@@ -23,7 +22,7 @@ logger = structlog.get_logger()
 POLL_INTERVAL_SECONDS = 0.2
 RECONNECT_DELAY_SECONDS = 1
 
-_JOB_MODULES = (auth, files, mailbox, members, proposals, push, recalls, users)
+_JOB_MODULES = (auth, files, mailbox, members, push, recalls, users)
 
 
 def create_worker(context: AppContext, *, is_burst: bool = False) -> Worker:

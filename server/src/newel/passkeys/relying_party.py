@@ -16,7 +16,11 @@ def list_allowed_origins(settings: Settings) -> list[str]:
 
 
 def build_apple_association(settings: Settings) -> dict[str, Any]:
-    return {"webcredentials": {"apps": settings.apple_app_ids}}
+    invitation_links = {"appIDs": settings.apple_app_ids, "components": [{"/": "/invitations*"}]}
+    return {
+        "applinks": {"details": [invitation_links]},
+        "webcredentials": {"apps": settings.apple_app_ids},
+    }
 
 
 def build_android_asset_links(settings: Settings) -> list[dict[str, Any]]:

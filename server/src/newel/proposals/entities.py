@@ -1,4 +1,5 @@
 from newel.proposals.models import DateProposal, DateProposalFields, DateProposalServerFields
+from newel.proposals.rules import check_proposal
 from newel.sync.entity import Entity
 from newel.sync.rules import build_author_rule
 
@@ -6,5 +7,5 @@ DATE_PROPOSAL = Entity(
     DateProposal,
     DateProposalFields,
     server_fields=DateProposalServerFields,
-    rules=[build_author_rule("proposer_id")],
+    rules=[check_proposal, build_author_rule("proposer_id")],
 )

@@ -1,4 +1,0 @@
-from newel.jobs import CronJob, Job
-
-JOBS: list[Job] = []
-CRON_JOBS: list[CronJob] = []
