@@ -176,6 +176,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("local_part", name=op.f("mailbox_local_part_key")),
     )
     op.create_table(
+        "member_mail",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("template_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("template_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_sent", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("member_mail_user_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("member_mail_pkey")),
+    )
+    op.create_index(
+        op.f("member_mail_created_at_index"), "member_mail", ["created_at"], unique=False
+    )
+    op.create_index(op.f("member_mail_user_id_index"), "member_mail", ["user_id"], unique=False)
+    op.create_table(
         "passkey",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -404,6 +425,83 @@ def upgrade() -> None:
         op.f("room_home_id_revision_index"), "room", ["home_id", "revision"], unique=False
     )
     op.create_table(
+        "activity_entry",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum("app", "mailbox", "server", name="actorsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "project_start",
+                "phase_added",
+                "phase_removed",
+                "phase_order",
+                "phase_duration",
+                "phase_lag",
+                "proposal_pending",
+                "proposal_approved",
+                "proposal_rejected",
+                "proposal_withdrawn",
+                "item_status",
+                "item_delivery",
+                "item_lead_time",
+                "item_estimate",
+                "item_price",
+                "budget_total",
+                "budget_contingency",
+                "expense_added",
+                "expense_removed",
+                "expense_amount",
+                "labor_added",
+                "labor_removed",
+                "labor_amount",
+                name="activitykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("old_value", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("new_value", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "kind IN ('project_start', 'phase_added', 'phase_removed', 'phase_order', 'phase_duration', 'phase_lag', 'proposal_pending', 'proposal_approved', 'proposal_rejected', 'proposal_withdrawn', 'item_status', 'item_delivery', 'item_lead_time', 'item_estimate', 'item_price', 'budget_total', 'budget_contingency', 'expense_added', 'expense_removed', 'expense_amount', 'labor_added', 'labor_removed', 'labor_amount')",
+            name="activity_entry_kind_check",
+        ),
+        sa.CheckConstraint(
+            "source IN ('app', 'mailbox', 'server')", name="activity_entry_source_check"
+        ),
+        sa.ForeignKeyConstraint(
+            ["actor_id"],
+            ["user_account.id"],
+            name=op.f("activity_entry_actor_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["project.id"],
+            name=op.f("activity_entry_project_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("activity_entry_pkey")),
+    )
+    op.create_index(
+        op.f("activity_entry_actor_id_index"), "activity_entry", ["actor_id"], unique=False
+    )
+    op.create_index(
+        op.f("activity_entry_project_id_id_index"),
+        "activity_entry",
+        ["project_id", "id"],
+        unique=False,
+    )
+    op.create_table(
         "budget_alert",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("home_id", sa.Uuid(), nullable=False),
@@ -562,6 +660,8 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("inviter_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.CheckConstraint(
             "(role = 'contractor') = (project_id IS NOT NULL)", name="membership_project_id_check"
         ),
@@ -573,6 +673,12 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(
             ["home_id"], ["home.id"], name=op.f("membership_home_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"],
+            ["user_account.id"],
+            name=op.f("membership_inviter_id_fkey"),
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["project_id"],
@@ -592,6 +698,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("membership_invite_email_index"), "membership", ["invite_email"], unique=False
     )
+    op.create_index(op.f("membership_inviter_id_index"), "membership", ["inviter_id"], unique=False)
     op.create_index(op.f("membership_project_id_index"), "membership", ["project_id"], unique=False)
     op.create_index(op.f("membership_user_id_index"), "membership", ["user_id"], unique=False)
     op.create_table(
@@ -1494,6 +1601,7 @@ def downgrade() -> None:
     op.drop_table("note")
     op.drop_index(op.f("membership_user_id_index"), table_name="membership")
     op.drop_index(op.f("membership_project_id_index"), table_name="membership")
+    op.drop_index(op.f("membership_inviter_id_index"), table_name="membership")
     op.drop_index(op.f("membership_invite_email_index"), table_name="membership")
     op.drop_index(op.f("membership_home_id_index"), table_name="membership")
     op.drop_table("membership")
@@ -1507,6 +1615,9 @@ def downgrade() -> None:
     op.drop_index(op.f("budget_alert_project_id_index"), table_name="budget_alert")
     op.drop_index(op.f("budget_alert_home_id_revision_index"), table_name="budget_alert")
     op.drop_table("budget_alert")
+    op.drop_index(op.f("activity_entry_project_id_id_index"), table_name="activity_entry")
+    op.drop_index(op.f("activity_entry_actor_id_index"), table_name="activity_entry")
+    op.drop_table("activity_entry")
     op.drop_index(op.f("room_home_id_revision_index"), table_name="room")
     op.drop_table("room")
     op.drop_index(op.f("reminder_home_id_revision_index"), table_name="reminder")
@@ -1526,6 +1637,9 @@ def downgrade() -> None:
     op.drop_table("subscription")
     op.drop_index(op.f("passkey_user_id_index"), table_name="passkey")
     op.drop_table("passkey")
+    op.drop_index(op.f("member_mail_user_id_index"), table_name="member_mail")
+    op.drop_index(op.f("member_mail_created_at_index"), table_name="member_mail")
+    op.drop_table("member_mail")
     op.drop_table("mailbox")
     op.drop_index(op.f("inbound_message_user_id_received_at_index"), table_name="inbound_message")
     op.drop_index(op.f("inbound_message_fingerprint_index"), table_name="inbound_message")
