@@ -53,7 +53,7 @@ async def _notify_proposer(transaction: Transaction, proposal: Row) -> None:
         dates=_format_date_range(proposal),
     )
     title = f"Your dates for {phase.name} were {proposal['status']}"
-    message = _build_push_message(proposal, title, f"portal/{proposal['home_id']}/{project.id}")
+    message = _build_push_message(proposal, title, f"portal/{project.id}")
     push_to_users(transaction, [proposer.id], NotificationCategory.SCHEDULE, message)
 
 
