@@ -20,6 +20,7 @@ import { scheduleStrings } from '@/features/schedule';
 import { settingsStrings } from '@/features/settings';
 import { syncStatusStrings } from '@/features/sync-status';
 import { templatesStrings } from '@/features/templates';
+import { todosStrings } from '@/features/todos';
 
 /** The i18next namespace of each feature. */
 export const featureStrings = {
@@ -45,4 +46,5 @@ export const featureStrings = {
   settings: settingsStrings,
   syncStatus: syncStatusStrings,
   templates: templatesStrings,
+  todos: todosStrings,
 };
