@@ -15,6 +15,7 @@ import { plansStrings } from '@/features/plans';
 import { professionalsStrings } from '@/features/professionals';
 import { projectWorkspaceStrings } from '@/features/project-workspace';
 import { projectsStrings } from '@/features/projects';
+import { remindersStrings } from '@/features/reminders';
 import { roomsStrings } from '@/features/rooms';
 import { scheduleStrings } from '@/features/schedule';
 import { settingsStrings } from '@/features/settings';
@@ -41,6 +42,7 @@ export const featureStrings = {
   professionals: professionalsStrings,
   projectWorkspace: projectWorkspaceStrings,
   projects: projectsStrings,
+  reminders: remindersStrings,
   rooms: roomsStrings,
   schedule: scheduleStrings,
   settings: settingsStrings,

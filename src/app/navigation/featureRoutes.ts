@@ -10,6 +10,7 @@ import { plansRoutes } from '@/features/plans';
 import { professionalsRoutes } from '@/features/professionals';
 import { projectWorkspaceRoutes } from '@/features/project-workspace';
 import { projectsRoutes } from '@/features/projects';
+import { remindersRoutes } from '@/features/reminders';
 import { roomsRoutes } from '@/features/rooms';
 import { settingsRoutes } from '@/features/settings';
 import { syncStatusRoutes } from '@/features/sync-status';
@@ -28,6 +29,7 @@ export const featureRoutes = {
   ...professionalsRoutes,
   ...projectWorkspaceRoutes,
   ...projectsRoutes,
+  ...remindersRoutes,
   ...roomsRoutes,
   ...settingsRoutes,
   ...syncStatusRoutes,
