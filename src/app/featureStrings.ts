@@ -10,6 +10,7 @@ import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
 import { itemDetailStrings } from '@/features/item-detail';
 import { mailboxStrings } from '@/features/mailbox';
+import { notesStrings } from '@/features/notes';
 import { notificationsStrings } from '@/features/notifications';
 import { plansStrings } from '@/features/plans';
 import { professionalsStrings } from '@/features/professionals';
@@ -37,6 +38,7 @@ export const featureStrings = {
   homes: homesStrings,
   itemDetail: itemDetailStrings,
   mailbox: mailboxStrings,
+  notes: notesStrings,
   notifications: notificationsStrings,
   plans: plansStrings,
   professionals: professionalsStrings,

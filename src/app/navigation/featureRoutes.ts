@@ -6,6 +6,7 @@ import { forecastRoutes } from '@/features/forecast';
 import { homesRoutes } from '@/features/homes';
 import { itemDetailRoutes } from '@/features/item-detail';
 import { mailboxRoutes } from '@/features/mailbox';
+import { notesRoutes } from '@/features/notes';
 import { plansRoutes } from '@/features/plans';
 import { professionalsRoutes } from '@/features/professionals';
 import { projectWorkspaceRoutes } from '@/features/project-workspace';
@@ -25,6 +26,7 @@ export const featureRoutes = {
   ...homesRoutes,
   ...itemDetailRoutes,
   ...mailboxRoutes,
+  ...notesRoutes,
   ...plansRoutes,
   ...professionalsRoutes,
   ...projectWorkspaceRoutes,
