@@ -7,6 +7,7 @@ import { DigestBanner } from '@/features/digest';
 import { ForecastBanners, OrderNextSection } from '@/features/forecast';
 import { LapseBanner } from '@/features/plans';
 import { PastProjectsSection, ProjectTile } from '@/features/projects';
+import { DueTodosSection } from '@/features/todos';
 import { ScrollBody } from '@/shared/ui';
 
 import { useOverview } from '../hooks/useOverview';
@@ -35,6 +36,7 @@ export function OverviewBody(): ReactNode {
         ) : (
           <NoProjectState hasPastProjects={hasPastProjects} />
         )}
+        <DueTodosSection />
         <UpcomingPaymentsSection />
         <DeliveriesSection />
         <PasskeyOffer />

@@ -3,11 +3,15 @@ import type { ComponentType } from 'react';
 import { BudgetTab } from '@/features/budget';
 import { ChecklistTab } from '@/features/checklist';
 import { ForecastScheduleTab } from '@/features/forecast';
+import { NotesTab } from '@/features/notes';
+import { TodosTab } from '@/features/todos';
 
 export const PROJECT_TABS = {
   schedule: ForecastScheduleTab,
   checklist: ChecklistTab,
   budget: BudgetTab,
+  todos: TodosTab,
+  notes: NotesTab,
 } satisfies Record<string, ComponentType<{ projectId: string }>>;
 
 export type ProjectTabName = keyof typeof PROJECT_TABS;

@@ -45,6 +45,8 @@ export function GroupedList<Entry>({
   return (
     <FlashList
       data={entries}
+      // FlashList would otherwise scroll to follow a top row that moves to another group.
+      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyExtractor={getKey}
       renderItem={renderItem}
