@@ -1,6 +1,8 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
 from newel.fields import (
@@ -12,6 +14,7 @@ from newel.fields import (
     declare_optional_reference,
 )
 from newel.sync.models import SyncedRow
+from newel.tables import TableModel
 
 MAX_UPLOAD_BYTES = 25 * 1024 * 1024
 
@@ -44,4 +47,17 @@ class FileDocServerFields(SQLModel):
 
 
 class FileDoc(FileDocServerFields, FileDocFields, SyncedRow, table=True):
-    pass
+    __table_args__ = (Index(None, "storage_key"),)
+
+
+class Upload(TableModel, table=True):
+    """Content in object storage. Rows refer to it by `storage_key`."""
+
+    storage_key: str = Field(primary_key=True)
+    home_id: UUID = Field(foreign_key="home.id", ondelete="CASCADE", index=True)
+    uploader_id: UUID | None = declare_optional_reference("user_account")
+    # Detected from the content. Unlike a row's `mime` and `size_bytes`, no client can edit these.
+    mime: str
+    size_bytes: int
+    has_thumbnail: bool
+    created_at: datetime

@@ -1,11 +1,13 @@
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
 from newel.fields import (
     IdList,
     Instant,
+    Label,
     Name,
     OptionalLabel,
     OptionalUrl,
@@ -13,6 +15,8 @@ from newel.fields import (
     declare_reference,
 )
 from newel.sync.models import SyncedRow
+
+MAX_ASPECT_RATIO = 100_000
 
 
 class PinKind(StrEnum):
@@ -31,7 +35,11 @@ class Board(BoardFields, SyncedRow, table=True):
 class InspirationPinFields(SQLModel):
     board_id: UUID = declare_reference("board")
     kind: PinKind = Field(sa_type=build_enum_type(PinKind))
+    # Null for a product page, and for a photo until it is uploaded.
     storage_key: OptionalLabel = None
+    mime: Label = "image/jpeg"
+    # Width divided by height, so that a board can be laid out before its images load.
+    aspect_ratio: float = Field(default=1, gt=0, le=MAX_ASPECT_RATIO)
     url: OptionalUrl = None
     image_url: OptionalUrl = None
     title: OptionalLabel = None
@@ -41,4 +49,4 @@ class InspirationPinFields(SQLModel):
 
 
 class InspirationPin(InspirationPinFields, SyncedRow, table=True):
-    pass
+    __table_args__ = (Index(None, "storage_key"),)

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, LoadingState, Text } from '@/shared/ui';
+
+import type { ContentRow } from '../domain/fileContent';
+import { useContentFailureText } from '../hooks/useContentActions';
+import { useContentUri } from '../hooks/useContentUri';
+import { FillImage } from './FillImage';
+import { PinchZoom } from './PinchZoom';
+
+/** Fits a whole image into its parent. The thumbnail stands in while the original is missing. */
+export function ContentImage({ row, label }: { row: ContentRow; label: string }): ReactNode {
+  const { t } = useTranslation(['files', 'common']);
+  const describeFailure = useContentFailureText();
+  const thumbnailUri = useContentUri(row, 'thumbnail').data;
+  const { data: originalUri, error, refetch } = useContentUri(row, 'original');
+
+  if (!thumbnailUri && !originalUri) {
+    return error ? (
+      <View className="flex-1 items-center justify-center gap-3 p-gutter">
+        <Text className="text-center">{describeFailure(error)}</Text>
+        <Button variant="secondary" isCompact label={t('common:tryAgain')} onPress={refetch} />
+      </View>
+    ) : (
+      <LoadingState />
+    );
+  }
+  return (
+    <PinchZoom>
+      <View accessible role="img" aria-label={label} className="flex-1">
+        <FillImage uri={thumbnailUri} resizeMode="contain" />
+        <FillImage
+          uri={originalUri}
+          resizeMode="contain"
+          fallback={originalUri && <Text>{t('unavailable.notAnImage')}</Text>}
+        />
+      </View>
+    </PinchZoom>
+  );
+}
