@@ -13,5 +13,5 @@ async def check_storage_key(batch: Batch, write: RowWrite) -> None:
     if not upload or (upload.home_id, upload.uploader_id) != (batch.home_id, batch.actor.user_id):
         raise InvalidRequestError(
             "invalid_storage_key",
-            f"{write.entity.name}.storageKey is not an upload of the caller to home {batch.home_id}",
+            f"{write.entity.name}.storageKey was not uploaded by the caller to this home",
         )

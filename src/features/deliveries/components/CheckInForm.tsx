@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CATEGORY_ICONS, useQuantityFormatter } from '@/features/checklist';
+import { FileAttachments } from '@/features/files';
 import type { Item } from '@/shared/domain/entities';
 import { useIsProjectEditable } from '@/shared/sync';
 import {
@@ -76,6 +77,7 @@ export function CheckInForm({ item }: { item: Item }): ReactNode {
             </CardList>
           </Banner>
         )}
+        <FileAttachments projectId={item.projectId} itemId={item.id} kind="damage" />
       </ScrollBody>
       <Footer>
         {!isEditable && (

@@ -25,7 +25,7 @@ export function PinchZoom({ children }: { children: ReactNode }): ReactNode {
   }));
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction="manipulation">
       <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>{children}</Animated.View>
     </GestureDetector>
   );
