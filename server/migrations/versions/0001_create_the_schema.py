@@ -425,6 +425,30 @@ def upgrade() -> None:
         op.f("room_home_id_revision_index"), "room", ["home_id", "revision"], unique=False
     )
     op.create_table(
+        "upload",
+        sa.Column("storage_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("home_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column("mime", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("has_thumbnail", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["home_id"], ["home.id"], name=op.f("upload_home_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["user_account.id"],
+            name=op.f("upload_uploader_id_fkey"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("storage_key", name=op.f("upload_pkey")),
+    )
+    op.create_index(op.f("upload_home_id_index"), "upload", ["home_id"], unique=False)
+    op.create_index(op.f("upload_uploader_id_index"), "upload", ["uploader_id"], unique=False)
+    op.create_table(
         "activity_entry",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -557,6 +581,8 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("storage_key", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True),
+        sa.Column("mime", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=False),
+        sa.Column("aspect_ratio", sa.Float(), nullable=False),
         sa.Column("url", sqlmodel.sql.sqltypes.AutoString(length=4000), nullable=True),
         sa.Column("image_url", sqlmodel.sql.sqltypes.AutoString(length=4000), nullable=True),
         sa.Column("title", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True),
@@ -564,6 +590,9 @@ def upgrade() -> None:
         sa.Column("item_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.CheckConstraint("kind IN ('photo', 'url')", name="inspiration_pin_kind_check"),
+        sa.CheckConstraint(
+            "aspect_ratio > 0 AND aspect_ratio <= 100000", name="inspiration_pin_aspect_ratio_check"
+        ),
         sa.ForeignKeyConstraint(
             ["board_id"],
             ["board.id"],
@@ -585,6 +614,9 @@ def upgrade() -> None:
         "inspiration_pin",
         ["home_id", "revision"],
         unique=False,
+    )
+    op.create_index(
+        op.f("inspiration_pin_storage_key_index"), "inspiration_pin", ["storage_key"], unique=False
     )
     op.create_table(
         "labor_entry",
@@ -1313,6 +1345,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("file_doc_item_id_index"), "file_doc", ["item_id"], unique=False)
     op.create_index(op.f("file_doc_project_id_index"), "file_doc", ["project_id"], unique=False)
+    op.create_index(op.f("file_doc_storage_key_index"), "file_doc", ["storage_key"], unique=False)
     op.create_index(op.f("file_doc_uploader_id_index"), "file_doc", ["uploader_id"], unique=False)
     op.create_table(
         "message_match",
@@ -1562,6 +1595,7 @@ def downgrade() -> None:
     op.drop_index(op.f("message_match_item_id_index"), table_name="message_match")
     op.drop_table("message_match")
     op.drop_index(op.f("file_doc_uploader_id_index"), table_name="file_doc")
+    op.drop_index(op.f("file_doc_storage_key_index"), table_name="file_doc")
     op.drop_index(op.f("file_doc_project_id_index"), table_name="file_doc")
     op.drop_index(op.f("file_doc_item_id_index"), table_name="file_doc")
     op.drop_index(op.f("file_doc_home_id_revision_index"), table_name="file_doc")
@@ -1609,6 +1643,7 @@ def downgrade() -> None:
     op.drop_index(op.f("labor_entry_professional_id_index"), table_name="labor_entry")
     op.drop_index(op.f("labor_entry_home_id_revision_index"), table_name="labor_entry")
     op.drop_table("labor_entry")
+    op.drop_index(op.f("inspiration_pin_storage_key_index"), table_name="inspiration_pin")
     op.drop_index(op.f("inspiration_pin_home_id_revision_index"), table_name="inspiration_pin")
     op.drop_index(op.f("inspiration_pin_board_id_index"), table_name="inspiration_pin")
     op.drop_table("inspiration_pin")
@@ -1618,6 +1653,9 @@ def downgrade() -> None:
     op.drop_index(op.f("activity_entry_project_id_id_index"), table_name="activity_entry")
     op.drop_index(op.f("activity_entry_actor_id_index"), table_name="activity_entry")
     op.drop_table("activity_entry")
+    op.drop_index(op.f("upload_uploader_id_index"), table_name="upload")
+    op.drop_index(op.f("upload_home_id_index"), table_name="upload")
+    op.drop_table("upload")
     op.drop_index(op.f("room_home_id_revision_index"), table_name="room")
     op.drop_table("room")
     op.drop_index(op.f("reminder_home_id_revision_index"), table_name="reminder")
