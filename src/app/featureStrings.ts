@@ -6,6 +6,7 @@ import { checklistTransferStrings } from '@/features/checklist-transfer';
 import { dashboardStrings } from '@/features/dashboard';
 import { deliveriesStrings } from '@/features/deliveries';
 import { digestStrings } from '@/features/digest';
+import { filesStrings } from '@/features/files';
 import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
 import { itemDetailStrings } from '@/features/item-detail';
@@ -34,6 +35,7 @@ export const featureStrings = {
   dashboard: dashboardStrings,
   deliveries: deliveriesStrings,
   digest: digestStrings,
+  files: filesStrings,
   forecast: forecastStrings,
   homes: homesStrings,
   itemDetail: itemDetailStrings,

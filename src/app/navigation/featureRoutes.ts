@@ -2,6 +2,7 @@ import { authRoutes } from '@/features/auth';
 import { budgetRoutes } from '@/features/budget';
 import { checklistTransferRoutes } from '@/features/checklist-transfer';
 import { deliveriesRoutes } from '@/features/deliveries';
+import { filesRoutes } from '@/features/files';
 import { forecastRoutes } from '@/features/forecast';
 import { homesRoutes } from '@/features/homes';
 import { itemDetailRoutes } from '@/features/item-detail';
@@ -22,6 +23,7 @@ export const featureRoutes = {
   ...budgetRoutes,
   ...checklistTransferRoutes,
   ...deliveriesRoutes,
+  ...filesRoutes,
   ...forecastRoutes,
   ...homesRoutes,
   ...itemDetailRoutes,
