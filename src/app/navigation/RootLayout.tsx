@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useBudgetAlerts } from '@/features/budget';
 import { DigestScheduler } from '@/features/digest';
+import { useUploadQueue } from '@/features/files';
 import { NotificationEffects } from '@/features/notifications';
 import { useEntitlementSync, usePaywallOnRefusal } from '@/features/plans';
 import { useIsSignedIn } from '@/shared/sync';
@@ -13,6 +14,7 @@ function SignedInEffects(): ReactNode {
   useIncomingLinks();
   usePaywallOnRefusal();
   useEntitlementSync();
+  useUploadQueue();
   useBudgetAlerts();
   return <DigestScheduler />;
 }

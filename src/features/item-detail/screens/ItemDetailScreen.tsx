@@ -12,6 +12,7 @@ import {
   useItemMenuActions,
 } from '@/features/checklist';
 import { ItemDeliverySection } from '@/features/deliveries';
+import { FileAttachments } from '@/features/files';
 import { ItemDelayBanner } from '@/features/forecast';
 import { ItemCalculationSection } from '@/features/rooms';
 import { SyncIndicator } from '@/features/sync-status';
@@ -44,6 +45,7 @@ export function ItemDetailScreen({ route }: StaticScreenProps<{ itemId: string }
         <ItemDetailsSection itemId={itemId} />
         <ItemCalculationSection itemId={itemId} />
         <ItemProductSection itemId={itemId} />
+        <FileAttachments projectId={item.projectId} itemId={itemId} />
       </ScrollBody>
       <NextStepFooter item={item} />
     </Screen>

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { BudgetTab } from '@/features/budget';
 import { ChecklistTab } from '@/features/checklist';
+import { FilesTab } from '@/features/files';
 import { ForecastScheduleTab } from '@/features/forecast';
 import { NotesTab } from '@/features/notes';
 import { TodosTab } from '@/features/todos';
@@ -12,6 +13,7 @@ export const PROJECT_TABS = {
   budget: BudgetTab,
   todos: TodosTab,
   notes: NotesTab,
+  files: FilesTab,
 } satisfies Record<string, ComponentType<{ projectId: string }>>;
 
 export type ProjectTabName = keyof typeof PROJECT_TABS;
