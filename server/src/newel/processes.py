@@ -12,21 +12,18 @@ import typer
 import uvicorn
 
 from newel.mailbox.smtp import start_smtp_server
-from newel.migration import migrate_database
 from newel.production import ProductionSettings, open_production_context
-from newel.settings import DatabaseSettings, load_settings
+from newel.settings import load_settings
 from newel.worker import run_worker
 
 # The handshake is the only message that a device sends.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+# Above the idle timeout of common load balancers, which would otherwise reuse closed connections.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
+# Below the 30 seconds after which orchestrators send SIGKILL.
+SHUTDOWN_TIMEOUT_SECONDS = 20
 
 commands = typer.Typer()
-
-
-@commands.command("migrate")
-def migrate() -> None:
-    """Upgrade the database at DATABASE_URL to the latest schema."""
-    migrate_database(load_settings(DatabaseSettings).database_url)
 
 
 @commands.command("serve-api")
@@ -45,6 +42,8 @@ def serve_api(
         workers=workers,
         log_config=None,
         access_log=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
     )

@@ -2,21 +2,28 @@
 
 from typing import TypeVar
 
-from pydantic import SecretStr, ValidationError
-from pydantic_settings import BaseSettings
+from pydantic import NonNegativeInt, PositiveInt, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 
 class DatabaseSettings(BaseSettings):
     """All that `newel migrate` needs."""
 
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
     database_url: str
-    database_pool_size: int = 10
+    database_pool_size: PositiveInt = 10
 
 
-class Settings(DatabaseSettings):
+class ConnectionSettings(DatabaseSettings):
     redis_url: str
-    # Prefixes the job queue and the notice channel, so that deployments can share a Redis.
+    # Prefixes the job queue and the notice channel, which Redis shares between its databases.
     redis_namespace: str = "newel"
+
+
+class Settings(ConnectionSettings):
+    # Part of every access version. Raising it after a restore makes devices download again.
+    replica_generation: NonNegativeInt = 0
 
     # Signs session tokens and keys the hashes of sign-in codes.
     token_secret: SecretStr
@@ -43,4 +50,6 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         return settings_class()
     except ValidationError as error:
         lines = [f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
-        raise SystemExit("\n".join(["Invalid environment variables:", *lines])) from None
+    except SettingsError as error:
+        lines = [f'{error}: expected a JSON array, such as ["a", "b"]']
+    raise SystemExit("\n".join(["Invalid environment variables:", *lines]))
