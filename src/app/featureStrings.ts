@@ -9,6 +9,7 @@ import { digestStrings } from '@/features/digest';
 import { filesStrings } from '@/features/files';
 import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
+import { inspirationStrings } from '@/features/inspiration';
 import { itemDetailStrings } from '@/features/item-detail';
 import { mailboxStrings } from '@/features/mailbox';
 import { notesStrings } from '@/features/notes';
@@ -38,6 +39,7 @@ export const featureStrings = {
   files: filesStrings,
   forecast: forecastStrings,
   homes: homesStrings,
+  inspiration: inspirationStrings,
   itemDetail: itemDetailStrings,
   mailbox: mailboxStrings,
   notes: notesStrings,

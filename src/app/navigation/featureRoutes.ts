@@ -5,6 +5,7 @@ import { deliveriesRoutes } from '@/features/deliveries';
 import { filesRoutes } from '@/features/files';
 import { forecastRoutes } from '@/features/forecast';
 import { homesRoutes } from '@/features/homes';
+import { inspirationRoutes } from '@/features/inspiration';
 import { itemDetailRoutes } from '@/features/item-detail';
 import { mailboxRoutes } from '@/features/mailbox';
 import { notesRoutes } from '@/features/notes';
@@ -26,6 +27,7 @@ export const featureRoutes = {
   ...filesRoutes,
   ...forecastRoutes,
   ...homesRoutes,
+  ...inspirationRoutes,
   ...itemDetailRoutes,
   ...mailboxRoutes,
   ...notesRoutes,
