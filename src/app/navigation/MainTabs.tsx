@@ -4,12 +4,14 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
+import Images from 'lucide-react-native/icons/images';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeOverviewScreen } from '@/features/dashboard';
+import { InspirationScreen } from '@/features/inspiration';
 import { MailboxScreen, useMailboxAttentionCount } from '@/features/mailbox';
 import { RoomsScreen } from '@/features/rooms';
 import type { IconComponent } from '@/shared/ui';
@@ -64,6 +66,11 @@ export function MainTabs(
         name="Rooms"
         component={RoomsScreen}
         options={createTabOptions(t('tabs.rooms'), Ruler)}
+      />
+      <Tabs.Screen
+        name="Inspiration"
+        component={InspirationScreen}
+        options={createTabOptions(t('tabs.inspiration'), Images)}
       />
     </Tabs.Navigator>
   );

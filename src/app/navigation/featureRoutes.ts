@@ -14,7 +14,7 @@ import { professionalsRoutes } from '@/features/professionals';
 import { projectWorkspaceRoutes } from '@/features/project-workspace';
 import { projectsRoutes } from '@/features/projects';
 import { remindersRoutes } from '@/features/reminders';
-import { roomsRoutes } from '@/features/rooms';
+import { roomDetailRoutes } from '@/features/room-detail';
 import { settingsRoutes } from '@/features/settings';
 import { syncStatusRoutes } from '@/features/sync-status';
 
@@ -36,7 +36,7 @@ export const featureRoutes = {
   ...projectWorkspaceRoutes,
   ...projectsRoutes,
   ...remindersRoutes,
-  ...roomsRoutes,
+  ...roomDetailRoutes,
   ...settingsRoutes,
   ...syncStatusRoutes,
 };

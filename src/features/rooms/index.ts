@@ -1,5 +1,3 @@
-import { RoomDetailScreen } from './screens/RoomDetailScreen';
-
 export { buildRoomCreation } from './application/buildRoomCreation';
 export { ItemCalculationSection } from './components/ItemCalculationSection';
 export { RoomMultiPicker } from './components/RoomMultiPicker';
@@ -15,5 +13,3 @@ export { useUnitsChange } from './hooks/useUnitsChange';
 export { default as roomsStrings } from './locales/en.json';
 export { RoomDetailScreen, type RoomDetailScreenProps } from './screens/RoomDetailScreen';
 export { RoomsScreen } from './screens/RoomsScreen';
-
-export const roomsRoutes = { RoomDetail: RoomDetailScreen };

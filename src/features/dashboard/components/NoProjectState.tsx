@@ -9,7 +9,7 @@ import { KitchenIllustration } from './KitchenIllustration';
 
 export function NoProjectState({ hasPastProjects }: { hasPastProjects: boolean }): ReactNode {
   const { t } = useTranslation('dashboard');
-  const { newProject, measureRoom } = useShortcuts();
+  const { newProject, measureRoom, saveIdea } = useShortcuts();
   return (
     <>
       <EmptyState
@@ -20,7 +20,7 @@ export function NoProjectState({ hasPastProjects }: { hasPastProjects: boolean }
       />
       <Section title={t('startSmall')}>
         <CardList>
-          {[measureRoom].map(({ label, description, ...row }) => (
+          {[measureRoom, saveIdea].map(({ label, description, ...row }) => (
             <ListRow key={label} title={label} subtitle={description} {...row} />
           ))}
         </CardList>

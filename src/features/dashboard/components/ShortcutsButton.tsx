@@ -12,7 +12,7 @@ export function ShortcutsButton({
   editableProjects: readonly Project[];
 }): ReactNode {
   const { t } = useTranslation('dashboard');
-  const { createExpenseShortcut, checkIn, measureRoom, newProject } = useShortcuts();
+  const { createExpenseShortcut, checkIn, measureRoom, saveIdea, newProject } = useShortcuts();
   const sheet = useDisclosure();
   return (
     <>

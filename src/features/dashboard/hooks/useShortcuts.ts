@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Hammer from 'lucide-react-native/icons/hammer';
+import Images from 'lucide-react-native/icons/images';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Ruler from 'lucide-react-native/icons/ruler';
@@ -10,7 +11,7 @@ import type { Project } from '@/shared/domain/entities';
 import { useActiveHome } from '@/shared/sync';
 import type { MenuAction } from '@/shared/ui';
 
-type ShortcutName = 'newProject' | 'checkIn' | 'measureRoom';
+type ShortcutName = 'newProject' | 'checkIn' | 'measureRoom' | 'saveIdea';
 
 interface Shortcuts extends Record<ShortcutName, MenuAction> {
   createExpenseShortcut: (project: Project) => MenuAction;
@@ -40,6 +41,12 @@ export function useShortcuts(): Shortcuts {
       icon: Ruler,
       tone: 'accent',
       onPress: () => navigation.navigate('Main', { screen: 'Rooms' }),
+    },
+    saveIdea: {
+      ...getText('saveIdea'),
+      icon: Images,
+      tone: 'success',
+      onPress: () => navigation.navigate('Main', { screen: 'Inspiration' }),
     },
     createExpenseShortcut: project => ({
       label: t('addExpense'),

@@ -14,6 +14,7 @@ import {
 import { ItemDeliverySection } from '@/features/deliveries';
 import { FileAttachments } from '@/features/files';
 import { ItemDelayBanner } from '@/features/forecast';
+import { TaggedPinsSection } from '@/features/inspiration';
 import { ItemCalculationSection } from '@/features/rooms';
 import { SyncIndicator } from '@/features/sync-status';
 import { useRow } from '@/shared/sync';
@@ -46,6 +47,7 @@ export function ItemDetailScreen({ route }: StaticScreenProps<{ itemId: string }
         <ItemCalculationSection itemId={itemId} />
         <ItemProductSection itemId={itemId} />
         <FileAttachments projectId={item.projectId} itemId={itemId} />
+        <TaggedPinsSection itemId={itemId} />
       </ScrollBody>
       <NextStepFooter item={item} />
     </Screen>

@@ -1,0 +1,3 @@
+import { RoomWithPinsScreen } from './screens/RoomWithPinsScreen';
+
+export const roomDetailRoutes = { RoomDetail: RoomWithPinsScreen };
