@@ -5,6 +5,7 @@ import { DigestScheduler } from '@/features/digest';
 import { useUploadQueue } from '@/features/files';
 import { NotificationEffects } from '@/features/notifications';
 import { useEntitlementSync, usePaywallOnRefusal } from '@/features/plans';
+import { ReminderNotifications } from '@/features/reminders';
 import { useIsSignedIn } from '@/shared/sync';
 
 import { useIncomingLinks } from './useIncomingLinks';
@@ -16,7 +17,12 @@ function SignedInEffects(): ReactNode {
   useEntitlementSync();
   useUploadQueue();
   useBudgetAlerts();
-  return <DigestScheduler />;
+  return (
+    <>
+      <DigestScheduler />
+      <ReminderNotifications />
+    </>
+  );
 }
 
 export function RootLayout({ children }: { children: ReactNode }): ReactNode {

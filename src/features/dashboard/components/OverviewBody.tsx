@@ -7,6 +7,7 @@ import { DigestBanner } from '@/features/digest';
 import { ForecastBanners, OrderNextSection } from '@/features/forecast';
 import { LapseBanner } from '@/features/plans';
 import { PastProjectsSection, ProjectTile } from '@/features/projects';
+import { AroundTheHouseSection, ReminderBanners } from '@/features/reminders';
 import { DueTodosSection } from '@/features/todos';
 import { ScrollBody } from '@/shared/ui';
 
@@ -25,6 +26,7 @@ export function OverviewBody(): ReactNode {
         <LapseBanner />
         <BudgetAlertBanners />
         <ForecastBanners />
+        <ReminderBanners />
         <DigestBanner />
         {openProjects.map(project => (
           <ProjectTile key={project.id} project={project}>
@@ -39,6 +41,7 @@ export function OverviewBody(): ReactNode {
         <DueTodosSection />
         <UpcomingPaymentsSection />
         <DeliveriesSection />
+        <AroundTheHouseSection />
         <PasskeyOffer />
         <PastProjectsSection />
       </ScrollBody>
