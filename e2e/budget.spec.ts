@@ -112,7 +112,7 @@ test('a scheduled labor payment is marked paid from the budget', async ({ page, 
   await pressButton(page, /^Due:/);
   await page.getByRole('radio', { name: /^When Flooring ends/ }).click();
   await pressButton(page, 'Save');
-  await expect(page.getByRole('button', { name: /^Final.*Due Jan 31/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Final Due Jan 31/ })).toBeVisible();
 
   await pressButton(page, 'Mark as paid: Electrical: Final');
 

@@ -12,6 +12,15 @@ async function openBudgetPaywall({ page }: SceneContext): Promise<void> {
 export const scenes: Scene[] = [
   { name: 'paywall', isMain: true, user: LAPSED_USER, open: openBudgetPaywall },
   {
+    name: 'comparison',
+    isMain: true,
+    user: LAPSED_USER,
+    async open(context) {
+      await openBudgetPaywall(context);
+      await context.page.getByText('Receipts and documents').scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'paywall-projects',
     user: LAPSED_USER,
     async open({ page }) {

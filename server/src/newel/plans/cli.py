@@ -6,9 +6,8 @@ from typing import Annotated
 
 import typer
 
+from newel.operator_context import open_operator_context
 from newel.plans.service import change_plan
-from newel.production import ProductionSettings, open_production_context
-from newel.settings import load_settings
 from newel.transaction import open_transaction
 from newel.users.models import Plan
 from newel.users.service import find_user
@@ -34,11 +33,7 @@ def set_plan(
 
 
 async def _store_plan(email: str, plan: Plan, expires_at: datetime | None) -> None:
-    settings = load_settings(ProductionSettings)
-    async with (
-        open_production_context(settings) as context,
-        open_transaction(context) as transaction,
-    ):
+    async with open_operator_context() as context, open_transaction(context) as transaction:
         user = await find_user(transaction, email)
         if user is None:
             raise typer.BadParameter(f"no account has the address {email}", param_hint="EMAIL")

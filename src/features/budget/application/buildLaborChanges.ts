@@ -10,12 +10,12 @@ import { buildSettlement } from './buildExpenseChanges';
 
 export function buildPaymentSettlement(
   reader: HomeReader,
-  { payment, entry, balance }: ScheduledPayment,
+  { payment, entry, remaining }: ScheduledPayment,
   description: string,
   today: CalendarDate,
 ): Change[] {
   return buildSettlement(reader, payment.id, {
-    ...createLaborDraft(entry, balance.remaining, today),
+    ...createLaborDraft(entry, remaining, today),
     description: description.slice(0, MAX_NAME_LENGTH),
     laborPaymentId: payment.id,
   });

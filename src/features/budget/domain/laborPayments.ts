@@ -1,9 +1,11 @@
-import { findPhase, isProjectOpen, readSchedule } from '@/features/schedule';
+import { findPhase, isProjectOpen, readSchedule, type Schedule } from '@/features/schedule';
 import type { CalendarDate } from '@/shared/domain/calendarDate';
+import { sumBy } from '@/shared/domain/decimal';
 import type { LaborEntry, LaborPayment, Project } from '@/shared/domain/entities';
 import type { HomeReader } from '@/shared/domain/homeReader';
+import type { Milliunits } from '@/shared/domain/money';
 
-import { computeBalance, readLaborBalance, type Balance } from './balances';
+import { computeBalance, readLaborBalance } from './balances';
 
 export interface ScheduledPayment {
   payment: LaborPayment;
@@ -11,9 +13,8 @@ export interface ScheduledPayment {
   /** Null when the payment has no date and its phase was deleted. */
   dueDate: CalendarDate | null;
   duePhaseName: string | null;
-  balance: Balance;
-  /** Also true when the whole labor entry was paid through expenses that name no payment. */
-  isPaid: boolean;
+  /** Zero once it is paid. */
+  remaining: Milliunits;
 }
 
 /** Sorts after every real date. */
@@ -25,32 +26,41 @@ function compareDueDates(first: ScheduledPayment, second: ScheduledPayment): num
   return getSortKey(first) < getSortKey(second) ? -1 : 1;
 }
 
+function listEntryPayments(
+  reader: HomeReader,
+  schedule: Schedule,
+  entry: LaborEntry,
+): ScheduledPayment[] {
+  const payments = reader.listRowsBy('laborPayment', 'laborEntryId', entry.id).map(payment => {
+    const phase = findPhase(schedule, payment.duePhaseId);
+    const expenses = reader.listRowsBy('expense', 'laborPaymentId', payment.id);
+    return {
+      payment,
+      entry,
+      dueDate: phase?.endDate ?? payment.dueDate,
+      duePhaseName: phase?.name ?? null,
+      remaining: computeBalance(payment.amount, expenses).remaining,
+    };
+  });
+
+  // An expense that names no payment settles the earliest ones, so that no more is due than is owed.
+  const scheduledTotal = sumBy(payments, ({ payment }) => payment.amount);
+  const owed = Math.max(entry.estimate, scheduledTotal) - readLaborBalance(reader, entry).paid;
+  let credit = Math.max(0, sumBy(payments, ({ remaining }) => remaining) - owed);
+  return payments.sort(compareDueDates).map(scheduled => {
+    const settled = Math.min(credit, scheduled.remaining);
+    credit -= settled;
+    return { ...scheduled, remaining: scheduled.remaining - settled };
+  });
+}
+
 /** Lists the project's labor payments by due date. One that is tied to a phase is due at its end. */
 export function listScheduledPayments(reader: HomeReader, project: Project): ScheduledPayment[] {
   const schedule = readSchedule(reader, project);
-  const payments = reader.listRowsBy('laborEntry', 'projectId', project.id).flatMap(entry => {
-    const isEntryPaid = entry.estimate > 0 && readLaborBalance(reader, entry).remaining === 0;
-    return reader.listRowsBy('laborPayment', 'laborEntryId', entry.id).map(payment => {
-      const phase = findPhase(schedule, payment.duePhaseId);
-      const expenses = reader.listRowsBy('expense', 'laborPaymentId', payment.id);
-      const balance = computeBalance(payment.amount, expenses);
-      return {
-        payment,
-        entry,
-        dueDate: phase?.endDate ?? payment.dueDate,
-        duePhaseName: phase?.name ?? null,
-        balance,
-        isPaid: balance.remaining === 0 || (isEntryPaid && hasUnassignedExpense(reader, entry)),
-      };
-    });
-  });
-  return payments.sort(compareDueDates);
-}
-
-function hasUnassignedExpense(reader: HomeReader, entry: LaborEntry): boolean {
   return reader
-    .listRowsBy('expense', 'laborEntryId', entry.id)
-    .some(expense => expense.amount > 0 && expense.laborPaymentId === null);
+    .listRowsBy('laborEntry', 'projectId', project.id)
+    .flatMap(entry => listEntryPayments(reader, schedule, entry))
+    .sort(compareDueDates);
 }
 
 /** Lists the unpaid payments of every open project, by due date. */
@@ -59,6 +69,6 @@ export function listUpcomingPayments(reader: HomeReader): ScheduledPayment[] {
     .listRows('project')
     .filter(isProjectOpen)
     .flatMap(project => listScheduledPayments(reader, project))
-    .filter(({ isPaid }) => !isPaid)
+    .filter(({ remaining }) => remaining > 0)
     .sort(compareDueDates);
 }

@@ -2,10 +2,12 @@ import { findTemplateItem, getProjectTemplate, listTemplateItems } from '@/featu
 import { sumBy } from '@/shared/domain/decimal';
 import type { Project } from '@/shared/domain/entities';
 import type { HomeReader } from '@/shared/domain/homeReader';
-import { roundToCurrency, type Milliunits } from '@/shared/domain/money';
+import { toMilliunits, type Milliunits } from '@/shared/domain/money';
 
 import { readItemBalance, readLaborBalance } from './balances';
 import { computeProjectCosts } from './projectCosts';
+
+const WHOLE_UNIT = toMilliunits(1);
 
 interface SpreadTarget {
   entity: 'item' | 'laborEntry';
@@ -51,26 +53,24 @@ function sumTemplatePct({ templateKey }: Project): number {
 }
 
 /**
- * Gives each unpriced item and labor entry its template share of the budget. The shares are scaled
- * down when less than their sum is left, so the forecast never ends above the total.
+ * Gives each unpriced item and labor entry its template share of the budget, in whole units of the
+ * currency. The shares shrink when less than their sum is left, so the forecast stays in the total.
  */
-export function computeSpread(
-  reader: HomeReader,
-  project: Project,
-  currency: string,
-): SpreadShare[] {
+export function computeSpread(reader: HomeReader, project: Project): SpreadShare[] {
   const targets = [...listItemTargets(reader, project), ...listLaborTargets(reader, project)];
   const totalPct = sumBy(targets, target => target.sharePct);
+  const typicalAmount = (project.budgetTotal * totalPct) / sumTemplatePct(project);
   const unassigned = project.budgetTotal - computeProjectCosts(reader, project.id).forecast;
-  const pool = Math.min(unassigned, (project.budgetTotal * totalPct) / sumTemplatePct(project));
+  const pool = Math.min(unassigned, Math.ceil(typicalAmount / WHOLE_UNIT) * WHOLE_UNIT);
   if (pool <= 0) return [];
 
-  // Rounding the running total, not each share, makes the shares add up exactly.
+  // Rounding the running total, and giving the last target the rest, makes the shares add up.
   let cumulativePct = 0;
   let assigned = 0;
-  const shares = targets.map(target => {
+  const shares = targets.map((target, index) => {
     cumulativePct += target.sharePct;
-    const amount = roundToCurrency((pool * cumulativePct) / totalPct, currency) - assigned;
+    const unitCount = Math.floor((pool * cumulativePct) / totalPct / WHOLE_UNIT);
+    const amount = (index === targets.length - 1 ? pool : unitCount * WHOLE_UNIT) - assigned;
     assigned += amount;
     return { ...target, amount };
   });

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 
 import { isProjectOpen } from '@/features/schedule';
 import type { Expense, Item, Project } from '@/shared/domain/entities';
-import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useHomeReader } from '@/shared/sync';
 
 import { listUnpaidPricedItems } from '../domain/balances';
@@ -23,7 +22,6 @@ export interface BudgetOverview {
 
 export function useBudgetOverview(project: Project): BudgetOverview {
   const reader = useHomeReader();
-  const { currency } = useFormatters();
   const canEdit = useCanEditBudget(project.id);
 
   return useMemo(() => {
@@ -39,10 +37,11 @@ export function useBudgetOverview(project: Project): BudgetOverview {
       state: getState(),
       costs,
       expenses,
-      upcomingPayments: listScheduledPayments(reader, project).filter(({ isPaid }) => !isPaid),
+      upcomingPayments: listScheduledPayments(reader, project).filter(
+        ({ remaining }) => remaining > 0,
+      ),
       unpaidPricedItems: canEdit ? listUnpaidPricedItems(reader, project.id) : [],
-      spreadShares:
-        canEdit && isProjectOpen(project) ? computeSpread(reader, project, currency) : [],
+      spreadShares: canEdit && isProjectOpen(project) ? computeSpread(reader, project) : [],
     };
-  }, [canEdit, currency, project, reader]);
+  }, [canEdit, project, reader]);
 }

@@ -47,6 +47,17 @@ describe('listUpcomingPayments', () => {
     expect(listPaymentsAfter(...buildSettlementChanges())).toEqual([]);
   });
 
+  it.each([
+    [2000, 1_000_000],
+    [2400, 600_000],
+  ])('after $%d paid outside the schedule, leaves %d milliunits due', (amount, expected) => {
+    const expense = buildExpense(amount, { kind: 'labor', laborEntryId: entry.id });
+
+    const [scheduled] = listUpcomingPayments(createHomeReader({ ...ROWS, expense: [expense] }));
+
+    expect(scheduled?.remaining).toBe(expected);
+  });
+
   it('omits the payments of an entry that was paid in one sum', () => {
     const expense = buildExpense(3000, { kind: 'labor', laborEntryId: entry.id });
 

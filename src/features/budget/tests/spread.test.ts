@@ -15,7 +15,7 @@ function buildTemplateItems({ templateKey }: Project): Item[] {
 
 function computeCostsAfterSpread(project: Project, rows: EntityRows): ProjectCosts {
   return computeCostsAfter(rows, reader =>
-    buildSpreadChanges(project.id, computeSpread(reader, project, 'USD'), 'Labor'),
+    buildSpreadChanges(project.id, computeSpread(reader, project), 'Labor'),
   );
 }
 
@@ -32,7 +32,7 @@ describe('computeSpread', () => {
     const project = buildProject(1_234_567);
     const reader = createHomeReader({ item: buildTemplateItems(project) });
 
-    const remainders = computeSpread(reader, project, 'JPY').map(({ amount }) => amount % 1000);
+    const remainders = computeSpread(reader, project).map(({ amount }) => amount % 1000);
 
     expect(new Set(remainders)).toEqual(new Set([0]));
   });
@@ -47,7 +47,7 @@ describe('computeSpread', () => {
   it('leaves an existing estimate alone', () => {
     const item = buildItem({ templateItemId: 'kitchen.sink', estCost: 1000 });
 
-    const shares = computeSpread(createHomeReader({ item: [item] }), buildProject(10_000), 'USD');
+    const shares = computeSpread(createHomeReader({ item: [item] }), buildProject(10_000));
 
     expect(shares.map(({ entity }) => entity)).toEqual(['laborEntry']);
   });
@@ -55,7 +55,7 @@ describe('computeSpread', () => {
   it('gives labor the same share when it is the only target', () => {
     const project = buildProject(10_000);
     const getLaborAmount = (item: Item[]): number | undefined =>
-      computeSpread(createHomeReader({ item }), project, 'USD').pop()?.amount;
+      computeSpread(createHomeReader({ item }), project).pop()?.amount;
 
     expect(getLaborAmount([])).toBe(getLaborAmount(buildTemplateItems(project)));
   });
@@ -63,6 +63,6 @@ describe('computeSpread', () => {
   it('offers nothing when the total is used up', () => {
     const reader = createHomeReader({ expense: [buildExpense(10_000)] });
 
-    expect(computeSpread(reader, buildProject(10_000), 'USD')).toEqual([]);
+    expect(computeSpread(reader, buildProject(10_000))).toEqual([]);
   });
 });

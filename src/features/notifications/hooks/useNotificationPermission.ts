@@ -22,7 +22,7 @@ export function useNotificationPermission(): PermissionState {
   });
 
   // The user can change the permission in the system's settings while the app is in the background.
-  useEffect(() => lifecycle.subscribe(() => void refetch()), [lifecycle, refetch]);
+  useEffect(() => lifecycle.subscribe(() => refetch()), [lifecycle, refetch]);
 
   const requestPermission = useCallback(async () => {
     try {

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Icon, Text } from '@/shared/ui';
+import { Card, Icon, Text, useTextMinWidth } from '@/shared/ui';
 
 import type { PaywallReason } from '../domain/paywallReason';
 
@@ -36,7 +36,7 @@ function AllowanceCell({ value, isPaid }: { value: Allowance; isPaid: boolean })
   const describeAllowance = useAllowanceText();
   const color = isPaid ? 'accent' : 'muted-foreground';
   return (
-    <View className="w-1/4 items-center">
+    <View className="flex-1 items-center">
       {typeof value === 'boolean' ? (
         <Icon icon={value ? Check : Minus} color={color} size={18} />
       ) : (
@@ -55,15 +55,20 @@ export function PlanComparison({
 }): ReactNode {
   const { t } = useTranslation('plans');
   const describeAllowance = useAllowanceText();
+  const labelMinWidth = useTextMinWidth(120);
+  const cellsMinWidth = useTextMinWidth(140);
   return (
     <Card>
-      <View aria-hidden className="flex-row justify-end py-3 pl-3.5">
-        <Text variant="secondaryStrong" className="w-1/4 text-center">
-          {t('freeName')}
-        </Text>
-        <Text variant="secondaryStrong" color="accent" className="w-1/4 text-center">
-          {t('paidShortName')}
-        </Text>
+      <View aria-hidden className="flex-row flex-wrap py-3 pl-3.5">
+        <View className="flex-1" style={labelMinWidth} />
+        <View className="flex-1 flex-row" style={cellsMinWidth}>
+          <Text variant="secondaryStrong" className="flex-1 text-center">
+            {t('freeName')}
+          </Text>
+          <Text variant="secondaryStrong" color="accent" className="flex-1 text-center">
+            {t('paidShortName')}
+          </Text>
+        </View>
       </View>
       {FEATURES.map(({ key, free, paid }) => (
         <View
@@ -76,15 +81,17 @@ export function PlanComparison({
             paid: describeAllowance(paid),
           })}
           className={clsx(
-            'min-h-11 flex-row items-center border-t border-border py-2 pl-3.5',
+            'min-h-11 flex-row flex-wrap content-center items-center gap-y-1 border-t border-border py-2 pl-3.5',
             key === highlightedReason ? 'bg-muted' : 'bg-card',
           )}
         >
-          <Text variant="secondary" color="foreground" className="w-1/2">
+          <Text variant="secondary" color="foreground" className="flex-1" style={labelMinWidth}>
             {t(`feature.${key}`)}
           </Text>
-          <AllowanceCell value={free} isPaid={false} />
-          <AllowanceCell value={paid} isPaid />
+          <View className="flex-1 flex-row items-center" style={cellsMinWidth}>
+            <AllowanceCell value={free} isPaid={false} />
+            <AllowanceCell value={paid} isPaid />
+          </View>
         </View>
       ))}
     </Card>

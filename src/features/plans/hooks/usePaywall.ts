@@ -80,7 +80,7 @@ export function usePaywall(): Paywall {
 
   const getState = (): PaywallState => {
     if (home && !home.capabilities.canManageBilling) return 'ownerManaged';
-    if (plan?.isPaid) return 'subscribed';
+    if (plan?.isPaid && home?.capabilities.canUseBudget !== false) return 'subscribed';
     if (offers.length > 0) return 'offered';
     if (offersQuery.isFetching) return 'loading';
     return offersQuery.isError ? 'storeFailed' : 'unavailable';
@@ -96,6 +96,6 @@ export function usePaywall(): Paywall {
     selectOffer: setSelectedId,
     purchase: purchase.mutate,
     restore: () => restore.mutate(),
-    reloadOffers: () => void offersQuery.refetch(),
+    reloadOffers: () => offersQuery.refetch(),
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FileRow } from '@/features/files';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useHomeReader, useRow } from '@/shared/sync';
 import { CardList, ValueRow } from '@/shared/ui';
@@ -13,6 +14,7 @@ export function ExpenseDetails({ draft }: { draft: ExpenseDraft }): ReactNode {
   const format = useFormatters();
   const { item, entry } = findLinkedRows(useHomeReader(), draft);
   const professional = useRow('professional', draft.professionalId);
+  const receipt = useRow('fileDoc', draft.receiptFileId);
   return (
     <CardList>
       <ValueRow label={t('amount')} value={format.money(draft.amount)} />
@@ -22,6 +24,7 @@ export function ExpenseDetails({ draft }: { draft: ExpenseDraft }): ReactNode {
       {item && <ValueRow label={t('expense.item')} value={item.name} />}
       {entry && <ValueRow label={t('expense.laborEntry')} value={entry.name} />}
       {professional && <ValueRow label={t('professionals:field')} value={professional.name} />}
+      {receipt && <FileRow file={receipt} />}
     </CardList>
   );
 }

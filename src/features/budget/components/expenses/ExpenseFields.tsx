@@ -1,7 +1,16 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField, MoneyField, SegmentedControl, TextField, useFormField } from '@/shared/ui';
+import { ReceiptRow } from '@/features/files';
+import {
+  CardList,
+  DateField,
+  MoneyField,
+  SegmentedControl,
+  TextField,
+  useFormField,
+} from '@/shared/ui';
 
 import { EXPENSE_KINDS, isLaborKind } from '../../domain/categories';
 import type { ExpenseFormState } from '../../hooks/useExpenseForm';
@@ -19,6 +28,8 @@ export function ExpenseFields({ subject, form }: ExpenseFieldsProps): ReactNode 
   const { control } = form;
   const { draft, expense, isRefund } = subject;
   const kindField = useFormField(control, 'details.kind');
+  const receiptField = useFormField(control, 'details.receiptFileId');
+  const itemId = useWatch({ control, name: 'details.itemId' });
   const isLinked = draft.itemId !== null || draft.laborEntryId !== null;
   const LinkFields = isLaborKind(kindField.value) ? LaborFields : PurchaseFields;
 
@@ -44,6 +55,14 @@ export function ExpenseFields({ subject, form }: ExpenseFieldsProps): ReactNode 
       />
       {!isRefund && <LinkFields form={form} />}
       <DateField label={t('expense.date')} {...useFormField(control, 'details.date')} />
+      <CardList>
+        <ReceiptRow
+          projectId={draft.projectId}
+          itemId={itemId ?? undefined}
+          fileId={receiptField.value}
+          onChange={receiptField.onChange}
+        />
+      </CardList>
     </>
   );
 }

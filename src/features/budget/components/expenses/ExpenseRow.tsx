@@ -4,9 +4,9 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CATEGORY_ICONS } from '@/features/checklist';
+import { CATEGORY_ICONS, getItemIcon } from '@/features/checklist';
 import { RowSyncMarker } from '@/features/sync-status';
-import type { Expense } from '@/shared/domain/entities';
+import type { Expense, Item } from '@/shared/domain/entities';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useHomeReader, useRow } from '@/shared/sync';
 import { ListRow, type IconComponent, type Tone } from '@/shared/ui';
@@ -17,11 +17,12 @@ import { AmountText } from '../AmountText';
 
 function getAppearance(
   category: CostCategory,
+  item: Item | undefined,
   isRefund: boolean,
 ): { icon: IconComponent; tone: Tone } {
   if (isRefund) return { icon: Undo2, tone: 'success' };
   if (category === 'labor') return { icon: HardHat, tone: 'accent' };
-  return { icon: CATEGORY_ICONS[category], tone: 'neutral' };
+  return { icon: item ? getItemIcon(item) : CATEGORY_ICONS[category], tone: 'neutral' };
 }
 
 export function ExpenseRow({ expense }: { expense: Expense }): ReactNode {
@@ -31,12 +32,13 @@ export function ExpenseRow({ expense }: { expense: Expense }): ReactNode {
   const getCategoryLabel = useCategoryLabel();
   const category = getExpenseCategory(useHomeReader(), expense);
   const professional = useRow('professional', expense.professionalId);
+  const item = useRow('item', expense.itemId);
   const isRefund = expense.amount < 0;
   const detail = isRefund ? t('refund.label') : (professional?.name ?? getCategoryLabel(category));
 
   return (
     <ListRow
-      {...getAppearance(category, isRefund)}
+      {...getAppearance(category, item, isRefund)}
       title={expense.description || t(`expense.kind.${expense.kind}`)}
       subtitle={`${format.date(expense.date)} · ${detail}`}
       trailing={

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { clamp } from '@/shared/domain/decimal';
 import type { Project } from '@/shared/domain/entities';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { Badge, Card, StatRow, Text, useTextMinWidth, type Tone } from '@/shared/ui';
@@ -11,8 +12,12 @@ import { computeContingency, listExceededThresholds } from '../../domain/thresho
 import { SpendingChart } from './SpendingChart';
 
 const THRESHOLD_TONES = { total: 'warning', contingency: 'destructive' } as const;
-/** A longer amount, such as "$127,340.50", does not fit beside the chart at the figure size. */
-const MAX_FIGURE_LENGTH = 8;
+/** The gutters, padding and chart that share a line with the amount spent. */
+const RESERVED_WIDTH = 210;
+/** The width of a digit in each text variant. */
+const DIGIT_WIDTHS = { figure: 22, title: 15.5 };
+const MIN_DIGIT_COUNT = 7;
+const MAX_DIGIT_COUNT = 10;
 
 interface BudgetSummaryProps {
   project: Project;
@@ -22,19 +27,24 @@ interface BudgetSummaryProps {
 export function BudgetSummary({ project, costs }: BudgetSummaryProps): ReactNode {
   const { t } = useTranslation('budget');
   const { money, currency } = useFormatters();
-  const textMinWidth = useTextMinWidth(110);
   const { budgetTotal } = project;
   const exceeded = listExceededThresholds(project, currency, costs.forecast).pop();
   const withinBudgetTone: Tone = budgetTotal > 0 ? 'success' : 'neutral';
   const spentText = money(costs.spent);
+  const availableWidth = useWindowDimensions().width - RESERVED_WIDTH;
+  const variant = spentText.length * DIGIT_WIDTHS.figure <= availableWidth ? 'figure' : 'title';
+  // An amount that does not fit beside the chart moves below it, instead of breaking in two.
+  const textMinWidth = useTextMinWidth(
+    clamp(spentText.length, MIN_DIGIT_COUNT, MAX_DIGIT_COUNT) * DIGIT_WIDTHS.title,
+  );
 
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center justify-center gap-x-4 gap-y-3 p-4">
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-3 p-4">
         <SpendingChart costs={costs} total={budgetTotal || costs.forecast} />
         <View className="flex-1 items-start" style={textMinWidth}>
           <Text
-            variant={spentText.length > MAX_FIGURE_LENGTH ? 'title' : 'figure'}
+            variant={variant}
             color={budgetTotal > 0 && costs.spent > budgetTotal ? 'destructive' : 'foreground'}
             className="max-w-full"
           >

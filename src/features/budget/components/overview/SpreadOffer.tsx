@@ -3,7 +3,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CATEGORY_ICONS } from '@/features/checklist';
+import { getItemIcon } from '@/features/checklist';
 import { sumBy } from '@/shared/domain/decimal';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useCommit, useHomeReader } from '@/shared/sync';
@@ -21,7 +21,7 @@ function ShareRow({ share }: { share: SpreadShare }): ReactNode {
   const row = share.id === null ? undefined : reader.getRow(share.entity, share.id);
   return (
     <ListRow
-      icon={row && 'category' in row ? CATEGORY_ICONS[row.category] : HardHat}
+      icon={row && 'category' in row ? getItemIcon(row) : HardHat}
       title={row?.name ?? t('labor.title')}
       trailing={<AmountText amount={share.amount} />}
     />
