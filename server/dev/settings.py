@@ -2,14 +2,12 @@ from pathlib import Path
 
 from pydantic import SecretStr
 
-from newel.settings import Settings
+from newel.settings import LocalConnectionSettings, Settings
 
 
-class DevSettings(Settings):
+class DevSettings(LocalConnectionSettings, Settings):
     """Defaults that work with a local PostgreSQL and Redis. The environment overrides each."""
 
-    database_url: str = "postgresql://localhost/newel_dev"
-    redis_url: str = "redis://localhost:6379/0"
     token_secret: SecretStr = SecretStr("insecure-placeholder-for-development-only")
     mail_from: str = "Newel <hello@newel.example>"
     mailbox_domain: str = "in.newel.example"

@@ -8,14 +8,7 @@ from newel.bootstrap import open_context
 from newel.context import AppContext
 from newel.logs import configure_logging
 from newel.ports import MailSender, ObjectStorage, Ports
-from newel.settings import ConnectionSettings, Settings, load_settings
-
-
-class OperatorSettings(ConnectionSettings):
-    """The defaults are the addresses that `npm run dev` uses."""
-
-    database_url: str = "postgresql://localhost/newel_dev"
-    redis_url: str = "redis://localhost:6379/0"
+from newel.settings import LocalConnectionSettings, Settings, load_settings
 
 
 class UnconfiguredPort:
@@ -26,7 +19,7 @@ class UnconfiguredPort:
 def open_operator_context() -> AbstractAsyncContextManager[AppContext]:
     """Open a context in which using mail, storage or any other setting raises AttributeError."""
     configure_logging()
-    settings = Settings.model_construct(**dict(load_settings(OperatorSettings)))
+    settings = Settings.model_construct(**dict(load_settings(LocalConnectionSettings)))
     ports = Ports(
         clock=SystemClock(),
         mail_sender=cast(MailSender, UnconfiguredPort()),

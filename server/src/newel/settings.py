@@ -21,6 +21,13 @@ class ConnectionSettings(DatabaseSettings):
     redis_namespace: str = "newel"
 
 
+class LocalConnectionSettings(ConnectionSettings):
+    """For development and operator commands. No production process has a default address."""
+
+    database_url: str = "postgresql://localhost/newel_dev"
+    redis_url: str = "redis://localhost:6379/0"
+
+
 class Settings(ConnectionSettings):
     # Part of every access version. Raising it after a restore makes devices download again.
     replica_generation: NonNegativeInt = 0

@@ -1,7 +1,6 @@
 """The arq worker."""
 
 import asyncio
-from contextlib import suppress
 from datetime import UTC
 
 import structlog
@@ -51,7 +50,16 @@ async def run_worker(context: AppContext) -> None:
         except (RedisError, OSError):
             logger.warning("worker_connection_lost")
         finally:
-            # Cancels the running jobs, which arq then queues again.
-            with suppress(RedisError, OSError):
-                await worker.close()
+            await _cancel_jobs(worker)
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+
+async def _cancel_jobs(worker: Worker) -> None:
+    """Cancel the running jobs, which stay in the queue.
+
+    `Worker.close` would raise the CancelledError of a job that is waiting for Redis, which ends
+    the process as if it had been asked to stop.
+    """
+    for task in worker.tasks.values():
+        task.cancel()
+    await asyncio.gather(*worker.tasks.values(), return_exceptions=True)
