@@ -88,7 +88,11 @@ async def _list_products(transaction: Transaction, entity: Entity, home_id: UUID
 def _build_change(entity: Entity, product: Row) -> Change | None:
     recalls = dataset.load_bundled_data_set().recalls
     numbers = find_recall_numbers(recalls, product["brand"] or "", product["model_number"] or "")
-    fields = decide_recall_fields(product, numbers)
+    fields = {
+        **decide_recall_fields(product, numbers),
+        "recall_checked_brand": product["brand"],
+        "recall_checked_model": product["model_number"],
+    }
     # Rewriting an unchanged status would advance its timestamp past the user's offline decision.
     changed_fields = {name: value for name, value in fields.items() if product[name] != value}
     return update_row(entity, product["id"], **changed_fields) if changed_fields else None

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlmodel import Field
 
+from newel.checklist.models import ItemCategory
 from newel.checklist.product_fields import ProductFields, ProductServerFields
 from newel.fields import (
     CalendarDate,
@@ -30,6 +31,10 @@ class RecordEntryFields(ProductFields):
     project_id: UUID | None = declare_optional_reference("project")
     # The item or professional that this entry was copied from.
     source_id: UUID | None = None
+    template_item_id: OptionalLabel = None
+    category: ItemCategory = Field(
+        default=ItemCategory.OTHER, sa_type=build_enum_type(ItemCategory)
+    )
     date: CalendarDate | None = None
     price: OptionalMoney = None
     quantity: OptionalQuantity = None

@@ -1,0 +1,47 @@
+import { isProjectOpen } from '@/features/schedule';
+import type { Item, RecordEntry } from '@/shared/domain/entities';
+import type { HomeReader } from '@/shared/domain/homeReader';
+
+import { canBeRecalled, listOpenRecallNumbers, type Product } from './recallState';
+
+export function isRecordEntry(product: Product): product is RecordEntry {
+  return 'sourceId' in product;
+}
+
+/** An entry and the item that it was copied from have the same key. */
+export function getProductKey(product: Product): string {
+  return (isRecordEntry(product) && product.sourceId) || product.id;
+}
+
+function isSameModel(first: Product, second: Product): boolean {
+  return first.brand === second.brand && first.modelNumber === second.modelNumber;
+}
+
+/** Lists `product` and its source item or copied entry, if that still names the same model. */
+export function listProductRows(reader: HomeReader, product: Product): Product[] {
+  const key = getProductKey(product);
+  const item = reader.getRow('item', key);
+  const copies = [...(item ? [item] : []), ...reader.listRowsBy('recordEntry', 'sourceId', key)];
+  return [product, ...copies.filter(copy => copy.id !== product.id && isSameModel(copy, product))];
+}
+
+/** An item counts separately from its entry only if it was changed after reopening its project. */
+function isRepresentedByEntry(reader: HomeReader, item: Item): boolean {
+  const [entry] = reader.listRowsBy('recordEntry', 'sourceId', item.id);
+  if (!entry) return false;
+  const project = reader.getRow('project', item.projectId);
+  return isSameModel(item, entry) || !project || !isProjectOpen(project);
+}
+
+/** Lists each appliance and identified product of the home once, by name. */
+export function listProducts(reader: HomeReader): Product[] {
+  const entries = reader.listRows('recordEntry').filter(canBeRecalled);
+  const items = reader
+    .listRows('item')
+    .filter(item => canBeRecalled(item) && !isRepresentedByEntry(reader, item));
+  return [...entries, ...items].sort((first, second) => first.name.localeCompare(second.name));
+}
+
+export function listRecalledProducts(reader: HomeReader): Product[] {
+  return listProducts(reader).filter(product => listOpenRecallNumbers(product).length > 0);
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import type { RecordEntry } from '@/shared/domain/entities';
+import { useFormatters } from '@/shared/i18n/useFormatters';
+import { Text } from '@/shared/ui';
+
+import { EntryRow } from './EntryRow';
+
+export function PurchaseRow({ entry }: { entry: RecordEntry }): ReactNode {
+  const format = useFormatters();
+  return (
+    <EntryRow
+      entry={entry}
+      title={entry.name}
+      trailing={
+        entry.price !== null && <Text variant="bodyStrong">{format.money(entry.price)}</Text>
+      }
+    />
+  );
+}
