@@ -91,6 +91,13 @@ async def test_another_brand_or_model_clears_the_match(owner, item_id, edit_item
     assert await get_result(owner, item_id) == ("none", [])
 
 
+async def test_a_check_without_a_match_records_what_it_checked(owner, item_id, edit_item):
+    await edit_item(modelNumber="OV900")
+
+    item = await owner.get_row("item", item_id)
+    assert (item["recallCheckedBrand"], item["recallCheckedModel"]) == ("Acme", "OV900")
+
+
 async def test_a_dismissed_recall_is_listed_but_not_possible(owner, item_id, edit_item):
     await edit_item(dismissedRecallNumbers=["99001"])
 
