@@ -60,7 +60,7 @@ test('acceptance 11: completion shows paint colors by room, warranties and profe
   await page.getByRole('textbox', { name: 'Color name' }).fill('Sea Glass');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await page.getByRole('button', { name: /Add warranty$/ }).click();
-  await page.getByRole('radio', { name: '2 years' }).click();
+  await page.getByRole('button', { name: '2 years' }).click();
 
   await submitCompletion(page);
 
@@ -82,7 +82,7 @@ test('completing on two devices duplicates nothing', async ({ device, createDevi
 
   for (const phone of devices) {
     await phone.goOnline();
-    await expect(phone.page.getByRole('img', { name: /sync/i })).toHaveCount(0);
+    await expect(phone.page.getByRole('img', { name: 'Waiting to sync' })).toHaveCount(0);
   }
 
   await expect.poll(() => getServerStatus(user)).toBe('completed');

@@ -1107,6 +1107,12 @@ def upgrade() -> None:
         sa.Column("return_deadline", sa.Date(), nullable=True),
         sa.Column("replaces_item_id", sa.Uuid(), nullable=True),
         sa.Column("recall_numbers", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column(
+            "recall_checked_brand", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True
+        ),
+        sa.Column(
+            "recall_checked_model", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True
+        ),
         sa.Column("mail_updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.CheckConstraint(
             "calc_kind IN ('none', 'floor_area', 'tile', 'flooring', 'paint')",
@@ -1509,6 +1515,27 @@ def upgrade() -> None:
         sa.Column("room_id", sa.Uuid(), nullable=True),
         sa.Column("project_id", sa.Uuid(), nullable=True),
         sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column("template_item_id", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "cabinetry",
+                "countertop",
+                "tile",
+                "flooring",
+                "paint",
+                "plumbing",
+                "electrical",
+                "appliance",
+                "fixture",
+                "lumber",
+                "other",
+                name="itemcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("date", sa.Date(), nullable=True),
         sa.Column("price", sa.BigInteger(), nullable=True),
         sa.Column("quantity", sa.Float(), nullable=True),
@@ -1518,6 +1545,16 @@ def upgrade() -> None:
         sa.Column("phone", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True),
         sa.Column("notes", sqlmodel.sql.sqltypes.AutoString(length=100000), nullable=True),
         sa.Column("recall_numbers", postgresql.ARRAY(sa.String()), nullable=False),
+        sa.Column(
+            "recall_checked_brand", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True
+        ),
+        sa.Column(
+            "recall_checked_model", sqlmodel.sql.sqltypes.AutoString(length=200), nullable=True
+        ),
+        sa.CheckConstraint(
+            "category IN ('cabinetry', 'countertop', 'tile', 'flooring', 'paint', 'plumbing', 'electrical', 'appliance', 'fixture', 'lumber', 'other')",
+            name="record_entry_category_check",
+        ),
         sa.CheckConstraint(
             "kind IN ('purchase', 'paint', 'professional')", name="record_entry_kind_check"
         ),

@@ -36,3 +36,6 @@ class ProductFields(SQLModel):
 
 class ProductServerFields(SQLModel):
     recall_numbers: LabelList = []
+    # The brand and model number that `recall_numbers` was last computed for.
+    recall_checked_brand: OptionalLabel = None
+    recall_checked_model: OptionalLabel = None

@@ -48,7 +48,7 @@ describe('on the free plan', () => {
   it('keeps the entries through a sign-out', async () => {
     const device = await completeProject({ plan: 'free' });
 
-    await device.runtime.signOut({ shouldEraseEdits: false });
+    await device.runtime.signOut();
     await device.signIn();
 
     expect(device.reader.listRows('recordEntry')).toHaveLength(2);

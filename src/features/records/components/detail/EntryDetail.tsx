@@ -24,6 +24,7 @@ import { DeviceOnlyBanner } from '../DeviceOnlyBanner';
 import { ContactSection } from './ContactSection';
 import { ContextSection } from './ContextSection';
 import { EntryHeading } from './EntryHeading';
+import { FilesSection } from './FilesSection';
 import { PaymentSection } from './PaymentSection';
 import { ProductSection } from './ProductSection';
 
@@ -69,6 +70,7 @@ export function EntryDetail({ entry }: { entry: RecordEntry }): ReactNode {
         )}
         <RecallStatusSection product={entry} />
         <PaymentSection {...editor} />
+        <FilesSection {...editor} />
         <ContextSection {...editor} />
       </ScrollBody>
       {renameSheet.isOpen && (
