@@ -73,7 +73,10 @@ export const scenes: Scene[] = [
     name: 'ready-to-complete',
     prepare: finishKitchenPhases,
     async open({ page }) {
-      await page.getByRole('button', { name: /^Kitchen remodel/ }).first().click();
+      await page
+        .getByRole('button', { name: /^Kitchen remodel/ })
+        .first()
+        .click();
       await page.getByText('Every phase is done').waitFor();
     },
   },

@@ -32,7 +32,10 @@ export async function addEntry(
 
 /** Starts on the dashboard, with every phase of "Kitchen remodel" done. */
 export async function openCompletion(page: Page): Promise<void> {
-  await page.getByRole('button', { name: /^Kitchen remodel/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Kitchen remodel/ })
+    .first()
+    .click();
   await page.getByRole('button', { name: 'Complete project' }).click();
   await page.getByText('Time taken').waitFor();
 }

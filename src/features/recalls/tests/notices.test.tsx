@@ -2,7 +2,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { EntityRows } from '@/shared/domain/entities';
 
-import { buildRow, renderHookWithHome, renderWithHome, TEST_HOME_ID } from '../../../../dev/testing';
+import {
+  buildRow,
+  renderHookWithHome,
+  renderWithHome,
+  TEST_HOME_ID,
+} from '../../../../dev/testing';
 import type { TestDevice } from '../../../../dev/testing/testDevice';
 import { RecallAlert } from '../components/RecallAlert';
 import { RecallBanners } from '../components/RecallBanners';

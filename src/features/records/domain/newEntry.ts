@@ -60,7 +60,11 @@ export function createNewEntrySchema(
       modelNumber: optionalText,
       serialNumber: optionalText,
       trade: optionalText,
-      phone: z.string().trim().refine(isBlankOrDialable, t('field.phoneInvalid')).pipe(optionalText),
+      phone: z
+        .string()
+        .trim()
+        .refine(isBlankOrDialable, t('field.phoneInvalid'))
+        .pipe(optionalText),
     })
     .transform(values => ({ ...values, ...getEntryTypeFields(type) }));
 }

@@ -34,7 +34,9 @@ export function findItemReceiptId(reader: HomeReader, item: Item): string | null
     ...reader
       .listRowsBy('fileDoc', 'itemId', item.id)
       .flatMap(file => (file.kind === 'receipt' ? file.id : [])),
-    ...reader.listRowsBy('expense', 'itemId', item.id).flatMap(expense => expense.receiptFileId ?? []),
+    ...reader
+      .listRowsBy('expense', 'itemId', item.id)
+      .flatMap(expense => expense.receiptFileId ?? []),
   ];
   return fileIds.find(fileId => reader.getRow('fileDoc', fileId)) ?? null;
 }

@@ -36,6 +36,13 @@ export function useCompletionActions(projectId: string): MenuAction[] {
     return [{ label: t('reopen.action'), description, icon: RotateCcw, onPress: reopenProject }];
   }
   return canCompleteProject(reader, project)
-    ? [{ label: t('complete.title'), icon: CircleCheckBig, tone: 'success', onPress: openCompletion }]
+    ? [
+        {
+          label: t('complete.title'),
+          icon: CircleCheckBig,
+          tone: 'success',
+          onPress: openCompletion,
+        },
+      ]
     : [];
 }

@@ -22,7 +22,9 @@ export function ContactSection({ entry, isReadOnly, updateEntry }: EntryEditor):
           value={entry.phone}
           isReadOnly={isReadOnly}
           inputProps={{ inputMode: 'tel' }}
-          validate={phone => (isBlankOrDialable(phone.trim()) ? undefined : t('field.phoneInvalid'))}
+          validate={phone =>
+            isBlankOrDialable(phone.trim()) ? undefined : t('field.phoneInvalid')
+          }
           onSave={phone => updateEntry({ phone })}
         />
       </CardList>

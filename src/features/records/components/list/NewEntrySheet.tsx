@@ -109,13 +109,7 @@ export function NewEntrySheet({ type, roomId, onSave, onClose }: NewEntrySheetPr
   });
   const TypeFields = FIELDS_BY_TYPE[type];
   return (
-    <FormSheet
-      isNew
-      title={t(`type.${type}.label`)}
-      form={form}
-      onSave={onSave}
-      onClose={onClose}
-    >
+    <FormSheet isNew title={t(`type.${type}.label`)} form={form} onSave={onSave} onClose={onClose}>
       <TextField
         label={t('common:name')}
         placeholder={t(`type.${type}.namePlaceholder`)}
