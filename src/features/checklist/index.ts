@@ -3,6 +3,7 @@ export {
   buildItemStatusChange,
   type NewItemFields,
 } from './application/buildItemChanges';
+export { ExternalLinkRow } from './components/detail/ExternalLinkRow';
 export { ItemDetailsSection } from './components/detail/ItemDetailsSection';
 export { ItemHeading } from './components/detail/ItemHeading';
 export { ItemOrderSection } from './components/detail/ItemOrderSection';
@@ -12,7 +13,7 @@ export { ItemTip } from './components/detail/ItemTip';
 export { PaintColorRow } from './components/editors/PaintColorRow';
 export { PaintColorSheet } from './components/editors/PaintColorSheet';
 export { ProductIdentityRows } from './components/editors/ProductIdentityRows';
-export { WarrantyRow } from './components/editors/WarrantyRow';
+export { WarrantyRow, WarrantySheet } from './components/editors/WarrantyRow';
 export { CATEGORY_ICONS, getItemIcon, ITEM_STATUS_TONES } from './components/itemAppearance';
 export { ItemBadge, ItemStatusBadge } from './components/ItemBadge';
 export { ItemPickerSheet } from './components/ItemPickerSheet';
@@ -31,7 +32,7 @@ export {
 } from './domain/checklistCsv';
 export { ITEM_CATEGORIES, ITEM_STATUSES } from './domain/itemOptions';
 export { isInTransit } from './domain/itemSignal';
-export { NO_PAINT, type PaintFields } from './domain/paintColor';
+export { canHavePaintColor, NO_PAINT, type PaintFields } from './domain/paintColor';
 export { searchItems } from './domain/searchItems';
 export { useItemActions } from './hooks/useItemActions';
 export { useCategoryChoices, useRoomChoices } from './hooks/useItemChoices';
