@@ -18,6 +18,8 @@ import { plansStrings } from '@/features/plans';
 import { professionalsStrings } from '@/features/professionals';
 import { projectWorkspaceStrings } from '@/features/project-workspace';
 import { projectsStrings } from '@/features/projects';
+import { recallsStrings } from '@/features/recalls';
+import { recordsStrings } from '@/features/records';
 import { remindersStrings } from '@/features/reminders';
 import { roomsStrings } from '@/features/rooms';
 import { scheduleStrings } from '@/features/schedule';
@@ -48,6 +50,8 @@ export const featureStrings = {
   professionals: professionalsStrings,
   projectWorkspace: projectWorkspaceStrings,
   projects: projectsStrings,
+  recalls: recallsStrings,
+  records: recordsStrings,
   reminders: remindersStrings,
   rooms: roomsStrings,
   schedule: scheduleStrings,

@@ -13,6 +13,8 @@ import { plansRoutes } from '@/features/plans';
 import { professionalsRoutes } from '@/features/professionals';
 import { projectWorkspaceRoutes } from '@/features/project-workspace';
 import { projectsRoutes } from '@/features/projects';
+import { recallsRoutes } from '@/features/recalls';
+import { recordsRoutes } from '@/features/records';
 import { remindersRoutes } from '@/features/reminders';
 import { roomDetailRoutes } from '@/features/room-detail';
 import { settingsRoutes } from '@/features/settings';
@@ -35,6 +37,8 @@ export const featureRoutes = {
   ...professionalsRoutes,
   ...projectWorkspaceRoutes,
   ...projectsRoutes,
+  ...recallsRoutes,
+  ...recordsRoutes,
   ...remindersRoutes,
   ...roomDetailRoutes,
   ...settingsRoutes,
