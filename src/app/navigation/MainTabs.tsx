@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
 import House from 'lucide-react-native/icons/house';
 import Images from 'lucide-react-native/icons/images';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -16,6 +17,7 @@ import { MailboxScreen, useMailboxAttentionCount } from '@/features/mailbox';
 import { RoomsScreen } from '@/features/rooms';
 import type { IconComponent } from '@/shared/ui';
 
+import { RecordsTab } from './RecordsTab';
 import { TabBar } from './TabBar';
 
 export const TAB_PATHS = {
@@ -71,6 +73,11 @@ export function MainTabs(
         name="Inspiration"
         component={InspirationScreen}
         options={createTabOptions(t('tabs.inspiration'), Images)}
+      />
+      <Tabs.Screen
+        name="Records"
+        component={RecordsTab}
+        options={createTabOptions(t('tabs.records'), Archive)}
       />
     </Tabs.Navigator>
   );

@@ -5,6 +5,7 @@ import { DigestScheduler } from '@/features/digest';
 import { useUploadQueue } from '@/features/files';
 import { NotificationEffects } from '@/features/notifications';
 import { useEntitlementSync, usePaywallOnRefusal } from '@/features/plans';
+import { useRecallNotifications } from '@/features/recalls';
 import { ReminderNotifications } from '@/features/reminders';
 import { useIsSignedIn } from '@/shared/sync';
 
@@ -17,6 +18,7 @@ function SignedInEffects(): ReactNode {
   useEntitlementSync();
   useUploadQueue();
   useBudgetAlerts();
+  useRecallNotifications();
   return (
     <>
       <DigestScheduler />

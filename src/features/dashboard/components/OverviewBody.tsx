@@ -7,6 +7,7 @@ import { DigestBanner } from '@/features/digest';
 import { ForecastBanners, OrderNextSection } from '@/features/forecast';
 import { LapseBanner } from '@/features/plans';
 import { PastProjectsSection, ProjectTile } from '@/features/projects';
+import { RecallBanners } from '@/features/recalls';
 import { AroundTheHouseSection, ReminderBanners } from '@/features/reminders';
 import { DueTodosSection } from '@/features/todos';
 import { ScrollBody } from '@/shared/ui';
@@ -23,6 +24,7 @@ export function OverviewBody(): ReactNode {
   return (
     <>
       <ScrollBody hasFloatingButton={hasShortcuts} onRefresh={refresh}>
+        <RecallBanners />
         <LapseBanner />
         <BudgetAlertBanners />
         <ForecastBanners />

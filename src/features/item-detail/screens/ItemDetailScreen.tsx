@@ -15,6 +15,7 @@ import { ItemDeliverySection } from '@/features/deliveries';
 import { FileAttachments } from '@/features/files';
 import { ItemDelayBanner } from '@/features/forecast';
 import { TaggedPinsSection } from '@/features/inspiration';
+import { RecallAlert, RecallStatusSection } from '@/features/recalls';
 import { ItemCalculationSection } from '@/features/rooms';
 import { SyncIndicator } from '@/features/sync-status';
 import { useRow } from '@/shared/sync';
@@ -38,6 +39,7 @@ export function ItemDetailScreen({ route }: StaticScreenProps<{ itemId: string }
       <ScrollBody>
         <ItemHeading itemId={itemId} />
         <ItemStatusStepper itemId={itemId} />
+        <RecallAlert product={item} />
         <ItemDelayBanner item={item} />
         <ItemTip itemId={itemId} />
         <ItemOrderSection itemId={itemId} />
@@ -46,6 +48,7 @@ export function ItemDetailScreen({ route }: StaticScreenProps<{ itemId: string }
         <ItemDetailsSection itemId={itemId} />
         <ItemCalculationSection itemId={itemId} />
         <ItemProductSection itemId={itemId} />
+        <RecallStatusSection product={item} />
         <FileAttachments projectId={item.projectId} itemId={itemId} />
         <TaggedPinsSection itemId={itemId} />
       </ScrollBody>

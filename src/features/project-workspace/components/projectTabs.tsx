@@ -3,12 +3,13 @@ import type { ComponentType } from 'react';
 import { BudgetTab } from '@/features/budget';
 import { ChecklistTab } from '@/features/checklist';
 import { FilesTab } from '@/features/files';
-import { ForecastScheduleTab } from '@/features/forecast';
 import { NotesTab } from '@/features/notes';
 import { TodosTab } from '@/features/todos';
 
+import { ProjectScheduleTab } from './ProjectScheduleTab';
+
 export const PROJECT_TABS = {
-  schedule: ForecastScheduleTab,
+  schedule: ProjectScheduleTab,
   checklist: ChecklistTab,
   budget: BudgetTab,
   todos: TodosTab,

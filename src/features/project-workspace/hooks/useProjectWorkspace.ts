@@ -2,6 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useChecklistTransferActions } from '@/features/checklist-transfer';
+import { useCompletionActions } from '@/features/records';
 import type { Project } from '@/shared/domain/entities';
 import { useRow } from '@/shared/sync';
 import type { Choice, MenuAction } from '@/shared/ui';
@@ -24,6 +25,7 @@ interface ProjectWorkspace {
 export function useProjectWorkspace({ projectId, tab }: ProjectRouteParams): ProjectWorkspace {
   const { t } = useTranslation('projectWorkspace');
   const navigation = useNavigation();
+  const completionActions = useCompletionActions(projectId);
   const transferActions = useChecklistTransferActions(projectId);
 
   return {
@@ -32,6 +34,6 @@ export function useProjectWorkspace({ projectId, tab }: ProjectRouteParams): Pro
     // `tab` can come from a link, so it may name no tab.
     selectedTab: PROJECT_TAB_NAMES.find(name => name === tab) ?? 'schedule',
     selectTab: name => navigation.dispatch(CommonActions.setParams({ tab: name })),
-    menuActions: transferActions,
+    menuActions: [...completionActions, ...transferActions],
   };
 }
