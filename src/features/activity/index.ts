@@ -1,0 +1,5 @@
+import { ActivityScreen } from './screens/ActivityScreen';
+
+export { default as activityStrings } from './locales/en.json';
+
+export const activityRoutes = { Activity: ActivityScreen };
