@@ -9,6 +9,7 @@ export { LastUpdatedNotice } from './components/LastUpdatedNotice';
 export { MembersSettingsSection } from './components/MembersSettingsSection';
 export { buildHomeQueryKey, useHomeQueryCleanup } from './hooks/useHomeQueryCleanup';
 export { useInvitationPrompt } from './hooks/useInvitationPrompt';
+export { useInviteActions } from './hooks/useInviteActions';
 export { useLeaveProjectAction } from './hooks/useLeaveProjectAction';
 export { useMemberNameLookup, useProjectMembers } from './hooks/useMembers';
 export { default as membersStrings } from './locales/en.json';
