@@ -1,4 +1,5 @@
 import { accountStrings } from '@/features/account';
+import { activityStrings } from '@/features/activity';
 import { authStrings } from '@/features/auth';
 import { budgetStrings } from '@/features/budget';
 import { checklistStrings } from '@/features/checklist';
@@ -12,12 +13,15 @@ import { homesStrings } from '@/features/homes';
 import { inspirationStrings } from '@/features/inspiration';
 import { itemDetailStrings } from '@/features/item-detail';
 import { mailboxStrings } from '@/features/mailbox';
+import { membersStrings } from '@/features/members';
 import { notesStrings } from '@/features/notes';
 import { notificationsStrings } from '@/features/notifications';
 import { plansStrings } from '@/features/plans';
+import { portalStrings } from '@/features/portal';
 import { professionalsStrings } from '@/features/professionals';
 import { projectWorkspaceStrings } from '@/features/project-workspace';
 import { projectsStrings } from '@/features/projects';
+import { proposalsStrings } from '@/features/proposals';
 import { recallsStrings } from '@/features/recalls';
 import { recordsStrings } from '@/features/records';
 import { remindersStrings } from '@/features/reminders';
@@ -31,6 +35,7 @@ import { todosStrings } from '@/features/todos';
 /** The i18next namespace of each feature. */
 export const featureStrings = {
   account: accountStrings,
+  activity: activityStrings,
   auth: authStrings,
   budget: budgetStrings,
   checklist: checklistStrings,
@@ -44,12 +49,15 @@ export const featureStrings = {
   inspiration: inspirationStrings,
   itemDetail: itemDetailStrings,
   mailbox: mailboxStrings,
+  members: membersStrings,
   notes: notesStrings,
   notifications: notificationsStrings,
   plans: plansStrings,
+  portal: portalStrings,
   professionals: professionalsStrings,
   projectWorkspace: projectWorkspaceStrings,
   projects: projectsStrings,
+  proposals: proposalsStrings,
   recalls: recallsStrings,
   records: recordsStrings,
   reminders: remindersStrings,

@@ -1,3 +1,4 @@
+import { activityRoutes } from '@/features/activity';
 import { authRoutes } from '@/features/auth';
 import { budgetRoutes } from '@/features/budget';
 import { checklistTransferRoutes } from '@/features/checklist-transfer';
@@ -8,11 +9,14 @@ import { homesRoutes } from '@/features/homes';
 import { inspirationRoutes } from '@/features/inspiration';
 import { itemDetailRoutes } from '@/features/item-detail';
 import { mailboxRoutes } from '@/features/mailbox';
+import { membersRoutes } from '@/features/members';
 import { notesRoutes } from '@/features/notes';
 import { plansRoutes } from '@/features/plans';
+import { portalRoutes } from '@/features/portal';
 import { professionalsRoutes } from '@/features/professionals';
 import { projectWorkspaceRoutes } from '@/features/project-workspace';
 import { projectsRoutes } from '@/features/projects';
+import { proposalsRoutes } from '@/features/proposals';
 import { recallsRoutes } from '@/features/recalls';
 import { recordsRoutes } from '@/features/records';
 import { remindersRoutes } from '@/features/reminders';
@@ -22,6 +26,7 @@ import { syncStatusRoutes } from '@/features/sync-status';
 
 /** The stack screens of each feature. */
 export const featureRoutes = {
+  ...activityRoutes,
   ...authRoutes,
   ...budgetRoutes,
   ...checklistTransferRoutes,
@@ -32,11 +37,14 @@ export const featureRoutes = {
   ...inspirationRoutes,
   ...itemDetailRoutes,
   ...mailboxRoutes,
+  ...membersRoutes,
   ...notesRoutes,
   ...plansRoutes,
+  ...portalRoutes,
   ...professionalsRoutes,
   ...projectWorkspaceRoutes,
   ...projectsRoutes,
+  ...proposalsRoutes,
   ...recallsRoutes,
   ...recordsRoutes,
   ...remindersRoutes,
