@@ -2,7 +2,6 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import House from 'lucide-react-native/icons/house';
 import Images from 'lucide-react-native/icons/images';
@@ -28,7 +27,7 @@ export const TAB_PATHS = {
   Records: 'records',
 };
 
-type TabParamList = Record<keyof typeof TAB_PATHS, undefined>;
+export type TabParamList = Record<keyof typeof TAB_PATHS, undefined>;
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -39,9 +38,7 @@ function createTabOptions(title: string, Glyph: IconComponent): BottomTabNavigat
   };
 }
 
-export function MainTabs(
-  _props: StaticScreenProps<NavigatorScreenParams<TabParamList> | undefined>,
-): ReactNode {
+export function MainTabs(): ReactNode {
   const { t } = useTranslation();
   const attentionCount = useMailboxAttentionCount();
   return (

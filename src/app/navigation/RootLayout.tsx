@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useBudgetAlerts } from '@/features/budget';
 import { DigestScheduler } from '@/features/digest';
 import { useUploadQueue } from '@/features/files';
+import { useHomeQueryCleanup } from '@/features/members';
 import { NotificationEffects } from '@/features/notifications';
 import { useEntitlementSync, usePaywallOnRefusal } from '@/features/plans';
+import { useProposalNotifications } from '@/features/proposals';
 import { useRecallNotifications } from '@/features/recalls';
 import { ReminderNotifications } from '@/features/reminders';
 import { useIsSignedIn } from '@/shared/sync';
@@ -17,6 +19,8 @@ function SignedInEffects(): ReactNode {
   usePaywallOnRefusal();
   useEntitlementSync();
   useUploadQueue();
+  useHomeQueryCleanup();
+  useProposalNotifications();
   useBudgetAlerts();
   useRecallNotifications();
   return (

@@ -4,7 +4,8 @@ import { signInRoutes } from '@/features/auth';
 import { useIsSignedIn, useIsSignedOut } from '@/shared/sync';
 
 import { featureRoutes } from './featureRoutes';
-import { MainTabs, TAB_PATHS } from './MainTabs';
+import { MainScreen } from './MainScreen';
+import { TAB_PATHS } from './MainTabs';
 import { RootLayout } from './RootLayout';
 
 export const RootStack = createNativeStackNavigator({
@@ -14,7 +15,7 @@ export const RootStack = createNativeStackNavigator({
     SignedIn: {
       if: useIsSignedIn,
       screens: {
-        Main: { screen: MainTabs, linking: { path: '', screens: TAB_PATHS } },
+        Main: { screen: MainScreen, linking: { path: '', screens: TAB_PATHS } },
         ...featureRoutes,
       },
     },

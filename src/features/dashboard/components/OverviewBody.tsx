@@ -5,8 +5,10 @@ import { BudgetAlertBanners, ProjectBudgetBar, UpcomingPaymentsSection } from '@
 import { DeliveriesSection } from '@/features/deliveries';
 import { DigestBanner } from '@/features/digest';
 import { ForecastBanners, OrderNextSection } from '@/features/forecast';
+import { ClosingHomeBanner } from '@/features/members';
 import { LapseBanner } from '@/features/plans';
 import { PastProjectsSection, ProjectTile } from '@/features/projects';
+import { PendingProposals } from '@/features/proposals';
 import { RecallBanners } from '@/features/recalls';
 import { AroundTheHouseSection, ReminderBanners } from '@/features/reminders';
 import { DueTodosSection } from '@/features/todos';
@@ -24,6 +26,7 @@ export function OverviewBody(): ReactNode {
   return (
     <>
       <ScrollBody hasFloatingButton={hasShortcuts} onRefresh={refresh}>
+        <ClosingHomeBanner />
         <RecallBanners />
         <LapseBanner />
         <BudgetAlertBanners />
@@ -35,6 +38,7 @@ export function OverviewBody(): ReactNode {
             <ProjectBudgetBar project={project} />
           </ProjectTile>
         ))}
+        <PendingProposals />
         {hasOpenProjects ? (
           <OrderNextSection />
         ) : (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeGate, HomeSwitcherButton, useCreateHomePrompt } from '@/features/homes';
+import { InvitationBanner, useInvitationPrompt } from '@/features/members';
 import { SettingsButton } from '@/features/settings';
 import { SyncIndicator } from '@/features/sync-status';
 import { useFormatters } from '@/shared/i18n/useFormatters';
@@ -16,7 +17,7 @@ export function HomeOverviewScreen(): ReactNode {
   const format = useFormatters();
   const today = useToday();
   const home = useActiveHome();
-  useCreateHomePrompt();
+  useCreateHomePrompt(useInvitationPrompt().isUninvited);
 
   return (
     <Screen>
@@ -25,6 +26,7 @@ export function HomeOverviewScreen(): ReactNode {
         <SettingsButton />
       </TabHeader>
       <SyncIndicator />
+      <InvitationBanner />
       <HomeGate>
         <OverviewBody />
       </HomeGate>

@@ -4,15 +4,15 @@ import { BudgetTab } from '@/features/budget';
 import { ChecklistTab } from '@/features/checklist';
 import { FilesTab } from '@/features/files';
 import { NotesTab } from '@/features/notes';
-import { TodosTab } from '@/features/todos';
 
 import { ProjectScheduleTab } from './ProjectScheduleTab';
+import { ProjectTodosTab } from './ProjectTodosTab';
 
 export const PROJECT_TABS = {
   schedule: ProjectScheduleTab,
   checklist: ChecklistTab,
   budget: BudgetTab,
-  todos: TodosTab,
+  todos: ProjectTodosTab,
   notes: NotesTab,
   files: FilesTab,
 } satisfies Record<string, ComponentType<{ projectId: string }>>;

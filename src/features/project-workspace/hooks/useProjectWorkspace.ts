@@ -1,7 +1,9 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useActivityAction } from '@/features/activity';
 import { useChecklistTransferActions } from '@/features/checklist-transfer';
+import { useInviteActions } from '@/features/members';
 import { useCompletionActions } from '@/features/records';
 import type { Project } from '@/shared/domain/entities';
 import { useRow } from '@/shared/sync';
@@ -26,6 +28,8 @@ export function useProjectWorkspace({ projectId, tab }: ProjectRouteParams): Pro
   const { t } = useTranslation('projectWorkspace');
   const navigation = useNavigation();
   const completionActions = useCompletionActions(projectId);
+  const inviteActions = useInviteActions(projectId);
+  const activityAction = useActivityAction(projectId);
   const transferActions = useChecklistTransferActions(projectId);
 
   return {
@@ -34,6 +38,6 @@ export function useProjectWorkspace({ projectId, tab }: ProjectRouteParams): Pro
     // `tab` can come from a link, so it may name no tab.
     selectedTab: PROJECT_TAB_NAMES.find(name => name === tab) ?? 'schedule',
     selectTab: name => navigation.dispatch(CommonActions.setParams({ tab: name })),
-    menuActions: [...completionActions, ...transferActions],
+    menuActions: [...completionActions, ...inviteActions, activityAction, ...transferActions],
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountSection, AppearanceSection, HomeSection, ProfileSection } from '@/features/account';
 import { PasskeysSection } from '@/features/auth';
+import { HomeTransferOffer, MembersSettingsSection } from '@/features/members';
 import { NotificationSettingsSection } from '@/features/notifications';
 import { PlanSettingsSection } from '@/features/plans';
 import { SyncStatusRow } from '@/features/sync-status';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
         <ProfileSection />
         <PlanSettingsSection />
         <HomeSection />
+        <MembersSettingsSection />
         <NotificationSettingsSection />
         <AppearanceSection />
         <PasskeysSection />
@@ -25,7 +27,7 @@ export function SettingsScreen(): ReactNode {
             <SyncStatusRow />
           </CardList>
         </Section>
-        <AccountSection />
+        <AccountSection transferOffer={<HomeTransferOffer />} />
       </ScrollBody>
     </Screen>
   );
