@@ -1,0 +1,110 @@
+import { listOwnedProducts, sortNewestFirst, type OwnedProduct } from '@/features/reminders';
+import { toCalendarDate, type CalendarDate } from '@/shared/domain/calendarDate';
+import type { Item, Professional, RecordEntry, Room } from '@/shared/domain/entities';
+import type { HomeReader } from '@/shared/domain/homeReader';
+import type { Milliunits } from '@/shared/domain/money';
+
+export type ReportProduct = (Item | RecordEntry) & {
+  date: CalendarDate | null;
+  price: Milliunits | null;
+};
+
+export interface ReportRoom {
+  /** Undefined for the products that belong to no room. */
+  room: Room | undefined;
+  paints: ReportProduct[];
+  purchases: ReportProduct[];
+}
+
+export interface ReportProject {
+  name: string;
+  startDate: CalendarDate;
+  completionDate: CalendarDate | null;
+  /** The sum of its expenses, or null when it has none. */
+  spent: Milliunits | null;
+}
+
+export type ReportProfessional = Pick<Professional | RecordEntry, 'name' | 'trade' | 'phone'>;
+
+export interface ReportService {
+  title: string;
+  completionCount: number;
+  firstDate: CalendarDate;
+  lastDate: CalendarDate;
+}
+
+export function sumAmounts(amounts: readonly (Milliunits | null)[]): Milliunits {
+  return amounts.reduce<number>((total, amount) => total + (amount ?? 0), 0);
+}
+
+function sortByName<Named extends { name: string }>(rows: readonly Named[]): Named[] {
+  const collator = new Intl.Collator();
+  return [...rows].sort((first, second) => collator.compare(first.name, second.name));
+}
+
+function toReportProduct({ entity, row }: OwnedProduct): ReportProduct {
+  return entity === 'item' ? { ...row, date: row.orderDate, price: row.actualCost } : row;
+}
+
+/** Lists the rooms that have a product, then the products without a room. */
+export function listReportRooms(reader: HomeReader): ReportRoom[] {
+  const products = sortByName(listOwnedProducts(reader).map(toReportProduct));
+  return [...sortByName(reader.listRows('room')), undefined].flatMap(room => {
+    const roomProducts = products.filter(
+      ({ roomId }) => reader.getRow('room', roomId ?? '') === room,
+    );
+    if (roomProducts.length === 0) return [];
+    return {
+      room,
+      paints: roomProducts.filter(product => isPaintEntry(product) || product.paintColor),
+      purchases: roomProducts.filter(product => !isPaintEntry(product) || product.price !== null),
+    };
+  });
+}
+
+function isPaintEntry(product: ReportProduct): boolean {
+  return 'kind' in product && product.kind === 'paint';
+}
+
+/** Lists the projects that are under way or were completed, newest first. */
+export function listReportProjects(reader: HomeReader): ReportProject[] {
+  return reader
+    .listRows('project')
+    .filter(project => project.status === 'active' || project.completedAt)
+    .map(({ id, name, startDate, completedAt }) => {
+      const amounts = reader.listRowsBy('expense', 'projectId', id).map(({ amount }) => amount);
+      return {
+        name,
+        startDate,
+        completionDate: completedAt && toCalendarDate(completedAt),
+        spent: amounts.length > 0 ? sumAmounts(amounts) : null,
+      };
+    })
+    .sort((first, second) => second.startDate.localeCompare(first.startDate));
+}
+
+/** Lists the professionals in Records and those on a project under way, each once. */
+export function listReportProfessionals(reader: HomeReader): ReportProfessional[] {
+  const isActive = (projectId: string): boolean =>
+    reader.getRow('project', projectId)?.status === 'active';
+  const professionals = [
+    ...reader.listRows('professional').filter(({ projectIds }) => projectIds.some(isActive)),
+    ...reader.listRowsBy('recordEntry', 'kind', 'professional'),
+  ];
+  const byIdentity = new Map(professionals.map(row => [`${row.name}\n${row.phone}`, row]));
+  return sortByName([...byIdentity.values()]);
+}
+
+/** Lists the reminders that were done at least once. */
+export function listReportServices(reader: HomeReader): ReportService[] {
+  return reader
+    .listRows('reminder')
+    .flatMap(({ id, title }) => {
+      const history = sortNewestFirst(reader.listRowsBy('reminderCompletion', 'reminderId', id));
+      const [last, first] = [history[0], history[history.length - 1]];
+      return last && first
+        ? { title, completionCount: history.length, firstDate: first.date, lastDate: last.date }
+        : [];
+    })
+    .sort((first, second) => first.title.localeCompare(second.title));
+}
