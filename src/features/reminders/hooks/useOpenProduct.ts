@@ -7,5 +7,5 @@ export function useOpenProduct(): (product: OwnedProduct) => void {
   return ({ entity, row }) =>
     entity === 'item'
       ? navigation.navigate('ItemDetail', { itemId: row.id })
-      : navigation.navigate('RecordDetail', { entryId: row.id });
+      : navigation.navigate('RecordEntry', { entryId: row.id });
 }

@@ -59,7 +59,7 @@ export function useResultAppearance({ entity, row }: ScreenResult): ResultAppear
         swatch: row.paintSwatch,
         title: row.paintColor ?? row.name,
         details: [row.trade, roomName ?? projectName, row.paintSurface],
-        open: () => navigate('RecordDetail', { entryId: row.id }),
+        open: () => navigate('RecordEntry', { entryId: row.id }),
       };
     case 'item':
       return {

@@ -30,7 +30,7 @@ it.each<[string, string, EntityRows, object]>([
   ['Oak project', 'Project', {}, { projectId }],
   ['Oak room', 'RoomDetail', { room: [room] }, { roomId: room.id }],
   ['Oak item', 'ItemDetail', { item: [item] }, { itemId: item.id }],
-  ['Oak record', 'RecordDetail', { recordEntry: [entry] }, { entryId: entry.id }],
+  ['Oak record', 'RecordEntry', { recordEntry: [entry] }, { entryId: entry.id }],
   ['Oak file', 'FilePreview', { fileDoc: [file] }, { fileId: file.id }],
   ['Oak note', 'NoteEditor', { note: [note] }, { projectId, noteId: note.id }],
   ['Oak task', 'Project', { task: [task] }, { projectId, tab: 'todos' }],
