@@ -7,6 +7,7 @@ import { checklistTransferStrings } from '@/features/checklist-transfer';
 import { dashboardStrings } from '@/features/dashboard';
 import { deliveriesStrings } from '@/features/deliveries';
 import { digestStrings } from '@/features/digest';
+import { exportStrings } from '@/features/export';
 import { filesStrings } from '@/features/files';
 import { forecastStrings } from '@/features/forecast';
 import { homesStrings } from '@/features/homes';
@@ -27,6 +28,7 @@ import { recordsStrings } from '@/features/records';
 import { remindersStrings } from '@/features/reminders';
 import { roomsStrings } from '@/features/rooms';
 import { scheduleStrings } from '@/features/schedule';
+import { searchStrings } from '@/features/search';
 import { settingsStrings } from '@/features/settings';
 import { syncStatusStrings } from '@/features/sync-status';
 import { templatesStrings } from '@/features/templates';
@@ -43,6 +45,7 @@ export const featureStrings = {
   dashboard: dashboardStrings,
   deliveries: deliveriesStrings,
   digest: digestStrings,
+  export: exportStrings,
   files: filesStrings,
   forecast: forecastStrings,
   homes: homesStrings,
@@ -63,6 +66,7 @@ export const featureStrings = {
   reminders: remindersStrings,
   rooms: roomsStrings,
   schedule: scheduleStrings,
+  search: searchStrings,
   settings: settingsStrings,
   syncStatus: syncStatusStrings,
   templates: templatesStrings,

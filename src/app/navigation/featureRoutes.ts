@@ -3,6 +3,7 @@ import { authRoutes } from '@/features/auth';
 import { budgetRoutes } from '@/features/budget';
 import { checklistTransferRoutes } from '@/features/checklist-transfer';
 import { deliveriesRoutes } from '@/features/deliveries';
+import { exportRoutes } from '@/features/export';
 import { filesRoutes } from '@/features/files';
 import { forecastRoutes } from '@/features/forecast';
 import { homesRoutes } from '@/features/homes';
@@ -21,6 +22,7 @@ import { recallsRoutes } from '@/features/recalls';
 import { recordsRoutes } from '@/features/records';
 import { remindersRoutes } from '@/features/reminders';
 import { roomDetailRoutes } from '@/features/room-detail';
+import { searchRoutes } from '@/features/search';
 import { settingsRoutes } from '@/features/settings';
 import { syncStatusRoutes } from '@/features/sync-status';
 
@@ -31,6 +33,7 @@ export const featureRoutes = {
   ...budgetRoutes,
   ...checklistTransferRoutes,
   ...deliveriesRoutes,
+  ...exportRoutes,
   ...filesRoutes,
   ...forecastRoutes,
   ...homesRoutes,
@@ -49,6 +52,7 @@ export const featureRoutes = {
   ...recordsRoutes,
   ...remindersRoutes,
   ...roomDetailRoutes,
+  ...searchRoutes,
   ...settingsRoutes,
   ...syncStatusRoutes,
 };
