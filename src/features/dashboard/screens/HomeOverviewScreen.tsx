@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HomeGate, HomeSwitcherButton, useCreateHomePrompt } from '@/features/homes';
 import { InvitationBanner, useInvitationPrompt } from '@/features/members';
+import { SearchButton } from '@/features/search';
 import { SettingsButton } from '@/features/settings';
 import { SyncIndicator } from '@/features/sync-status';
 import { useFormatters } from '@/shared/i18n/useFormatters';
@@ -23,6 +24,7 @@ export function HomeOverviewScreen(): ReactNode {
     <Screen>
       <TabHeader title={home?.name ?? t('untitled')} subtitle={format.longDate(today)}>
         <HomeSwitcherButton />
+        {home && <SearchButton />}
         <SettingsButton />
       </TabHeader>
       <SyncIndicator />

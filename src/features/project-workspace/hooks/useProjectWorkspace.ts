@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActivityAction } from '@/features/activity';
 import { useChecklistTransferActions } from '@/features/checklist-transfer';
+import { useCalendarExportActions } from '@/features/export';
 import { useInviteActions } from '@/features/members';
 import { useCompletionActions } from '@/features/records';
 import type { Project } from '@/shared/domain/entities';
@@ -30,6 +31,7 @@ export function useProjectWorkspace({ projectId, tab }: ProjectRouteParams): Pro
   const completionActions = useCompletionActions(projectId);
   const inviteActions = useInviteActions(projectId);
   const activityAction = useActivityAction(projectId);
+  const calendarActions = useCalendarExportActions(projectId);
   const transferActions = useChecklistTransferActions(projectId);
 
   return {
@@ -38,6 +40,12 @@ export function useProjectWorkspace({ projectId, tab }: ProjectRouteParams): Pro
     // `tab` can come from a link, so it may name no tab.
     selectedTab: PROJECT_TAB_NAMES.find(name => name === tab) ?? 'schedule',
     selectTab: name => navigation.dispatch(CommonActions.setParams({ tab: name })),
-    menuActions: [...completionActions, ...inviteActions, activityAction, ...transferActions],
+    menuActions: [
+      ...completionActions,
+      ...inviteActions,
+      activityAction,
+      ...calendarActions,
+      ...transferActions,
+    ],
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountSection, AppearanceSection, HomeSection, ProfileSection } from '@/features/account';
 import { PasskeysSection } from '@/features/auth';
+import { ExportRow } from '@/features/export';
 import { HomeTransferOffer, MembersSettingsSection } from '@/features/members';
 import { NotificationSettingsSection } from '@/features/notifications';
 import { PlanSettingsSection } from '@/features/plans';
@@ -22,9 +23,10 @@ export function SettingsScreen(): ReactNode {
         <NotificationSettingsSection />
         <AppearanceSection />
         <PasskeysSection />
-        <Section title={t('sync')}>
+        <Section title={t('data')}>
           <CardList>
             <SyncStatusRow />
+            <ExportRow />
           </CardList>
         </Section>
         <AccountSection transferOffer={<HomeTransferOffer />} />
