@@ -5,6 +5,7 @@ import { SignInScreen } from './screens/SignInScreen';
 export { FormError } from './components/FormError';
 export { PasskeyOffer } from './components/PasskeyOffer';
 export { PasskeysSection } from './components/PasskeysSection';
+export { parseEmail } from './domain/credentials';
 export { default as authStrings } from './locales/en.json';
 
 /** The screens of a signed-out user. */

@@ -17,12 +17,14 @@ const SEGMENT_CLASSES: Record<Phase['status'], string> = {
 
 interface ProjectTileProps {
   project: Project;
+  /** Replaces opening the project. */
+  onPress?: () => void;
   /** Shown under the phases. The whole card is one button, so it must not contain a control. */
   children?: ReactNode;
 }
 
 /** The dashboard's card for one project. It opens the project. */
-export function ProjectTile({ project, children }: ProjectTileProps): ReactNode {
+export function ProjectTile({ project, onPress, children }: ProjectTileProps): ReactNode {
   const navigation = useNavigation();
   const { badge, dateText, currentPhaseText, nextPhaseText, phases } = useProjectTile(project);
   const titleMinWidth = useTextMinWidth(128);
@@ -30,7 +32,7 @@ export function ProjectTile({ project, children }: ProjectTileProps): ReactNode 
     <Card>
       <Pressable
         role="button"
-        onPress={() => navigation.navigate('Project', { projectId: project.id })}
+        onPress={onPress ?? (() => navigation.navigate('Project', { projectId: project.id }))}
         className="active:opacity-70"
       >
         <View className="flex-row items-center gap-3 p-3.5">

@@ -22,6 +22,8 @@ export interface ScheduleEditor {
   readonly schedule: Schedule;
   /** Says what saving `edited` would do to the finish and to order-by dates. */
   describeEdit(edited: Schedule): string;
+  /** Asks if `edited` moves a finished phase. Resolves to false if the user declines. */
+  confirmEdit(edited: Schedule): Promise<boolean>;
   /** Asks first if a finished phase would move. Resolves to false if declined or not stored. */
   saveEdit(edited: Schedule, options?: SaveOptions): Promise<boolean>;
 }
@@ -59,5 +61,5 @@ export function useScheduleEditor(projectId: string): ScheduleEditor {
     return (await confirmEdit(edited)) && commit(changes, { undoMessage });
   };
 
-  return { projectId, schedule, describeEdit, saveEdit };
+  return { projectId, schedule, describeEdit, confirmEdit, saveEdit };
 }
