@@ -11,8 +11,8 @@ const environment = readEnvironment({
 });
 
 // Each run recreates its database, so it never uses the one that DATABASE_URL names.
-const databaseUrl = new URL(environment.DATABASE_URL);
-databaseUrl.pathname += '_e2e';
+const { pathname, search } = new URL(environment.DATABASE_URL);
+const databaseUrl = new URL(`${pathname}_e2e${search}`, environment.DATABASE_URL);
 
 export const SERVER_ENVIRONMENT = { ...environment, DATABASE_URL: databaseUrl.href };
 export const API_URL = getApiUrl(environment);
