@@ -121,6 +121,26 @@ test('a scheduled labor payment is marked paid from the budget', async ({ page, 
     .toMatchObject([{ amount: toMilliunits(50), description: 'Electrical: Final' }]);
 });
 
+test('an expense keeps its receipt', async ({ page, device }) => {
+  const user = await createUserNearBudget();
+  await device.launch(user, { today: TODAY });
+  await openBudget(page);
+  await pressButton(page, /^Structural repair/);
+
+  await pressButton(page, 'Add a receipt');
+  await device.pickFile(() => pressButton(page, /^Choose a file/), {
+    name: 'invoice.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.4'),
+  });
+  await page.getByRole('button', { name: /^invoice/ }).waitFor();
+  await pressButton(page, 'Save expense');
+
+  await expect
+    .poll(async () => (await user.home.pullRows()).listRows('expense')[0]?.receiptFileId)
+    .toBeTruthy();
+});
+
 test('a second project on the free plan opens the paywall', async ({ page, device }) => {
   await device.launch(await createFreeUser(), { today: TODAY });
 

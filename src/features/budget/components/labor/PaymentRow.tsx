@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { countDaysBetween } from '@/shared/domain/calendarDate';
 import { useFormatters } from '@/shared/i18n/useFormatters';
@@ -65,13 +66,15 @@ export function PaymentRow({ scheduled, subtitle, ...rowProps }: PaymentRowProps
       trailing={<AmountText amount={isPaid ? payment.amount : remaining} />}
       trailingControl={
         canEdit && !isPaid ? (
-          <IconButton
-            isFilled
-            icon={Check}
-            color="primary"
-            label={t('payment.markPaid', { name })}
-            onPress={markPaid}
-          />
+          <View className="px-1.5">
+            <IconButton
+              isFilled
+              icon={Check}
+              color="primary"
+              label={t('payment.markPaid', { name })}
+              onPress={markPaid}
+            />
+          </View>
         ) : undefined
       }
     />
