@@ -5,7 +5,7 @@ import { createUser, expect, test, type TestUser } from './support/fixtures';
 import { addEntry, openCompletion, openRecords, submitCompletion } from './support/records';
 
 const TODAY = '2027-01-11';
-const RECALLED_DISHWASHER = { Name: 'Dishwasher', Brand: 'Bosch', 'Model number': 'SHE53T55UC' };
+const RECALLED_DISHWASHER = { Name: 'Dishwasher', Brand: 'Bosch', Model: 'SHE53T55UC' };
 
 /** Creates a project with every phase done, a paint without a color, a range and a plumber. */
 async function createUserWithFinishedProject(): Promise<TestUser> {
@@ -78,6 +78,7 @@ test('completing on two devices duplicates nothing', async ({ device, createDevi
     await openCompletion(phone.page);
     await phone.goOffline();
     await submitCompletion(phone.page);
+    await expect(phone.page.getByRole('img', { name: 'Waiting to sync' }).first()).toBeVisible();
   }
 
   for (const phone of devices) {

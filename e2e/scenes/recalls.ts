@@ -29,5 +29,5 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'overview', open: openOverview },
-  { name: 'locked', user: { plan: 'lapsed' }, open: openOverview },
+  { name: 'locked', user: { plan: 'free' }, open: openOverview },
 ];

@@ -1,7 +1,7 @@
-import { listProducts } from '../domain/products';
-import { getRecallState, type Product, type RecallState } from '../domain/recallState';
 import { useHomeReader } from '@/shared/sync';
 
+import { listProducts } from '../domain/products';
+import { getRecallState, type Product, type RecallState } from '../domain/recallState';
 import { useCanReceiveRecalls } from './useRecallState';
 
 const GROUP_NAMES = ['matched', 'unchecked', 'checked'] as const;

@@ -1,6 +1,7 @@
 import { computeProjectCosts } from '@/features/budget';
 import { isInTransit } from '@/features/checklist';
 import { countDaysInRange, isProjectOpen, readSchedule } from '@/features/schedule';
+import { toCalendarDate, type CalendarDate } from '@/shared/domain/calendarDate';
 import type { Item, ItemCategory, Project } from '@/shared/domain/entities';
 import type { HomeReader } from '@/shared/domain/homeReader';
 import type { Milliunits } from '@/shared/domain/money';
@@ -42,14 +43,21 @@ export function canCompleteProject(reader: HomeReader, project: Project): boolea
   return isProjectOpen(project) && countUnfinishedPhases(reader, project.id) === 0;
 }
 
-export function computeCompletionSummary(reader: HomeReader, project: Project): CompletionSummary {
+/** The work ends on the schedule's finish date, or on the day of completion if that is earlier. */
+export function computeCompletionSummary(
+  reader: HomeReader,
+  project: Project,
+  today: CalendarDate,
+): CompletionSummary {
   const { spent, stillToPay } = computeProjectCosts(reader, project.id);
   const { startDate, finishDate } = readSchedule(reader, project);
+  const completionDate = project.completedAt ? toCalendarDate(project.completedAt) : today;
+  const isEarly = startDate <= completionDate && completionDate < finishDate;
   return {
     cost: spent + stillToPay,
     stillToPay,
     budget: project.budgetTotal || null,
-    dayCount: countDaysInRange({ startDate, endDate: finishDate }),
+    dayCount: countDaysInRange({ startDate, endDate: isEarly ? completionDate : finishDate }),
     plannedDayCount: project.plannedDurationDays || null,
   };
 }

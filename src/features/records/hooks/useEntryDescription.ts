@@ -4,29 +4,33 @@ import { useQuantityFormatter } from '@/features/checklist';
 import type { RecordEntry } from '@/shared/domain/entities';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 
-export function joinFacts(facts: readonly (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
+import { joinFacts } from '../domain/joinFacts';
+
+type EntryDescriber = (entry: RecordEntry) => string;
+
+export function usePurchaseDescription(): EntryDescriber {
+  const { t } = useTranslation('records');
+  const formatQuantity = useQuantityFormatter();
+  return ({ quantity, unit, vendor, brand, receiptFileId }) =>
+    joinFacts([
+      quantity !== null && quantity !== 1 && formatQuantity({ quantity, unit: unit ?? '' }),
+      vendor ?? brand,
+      receiptFileId && t('list.receiptSaved'),
+    ]);
 }
 
 /** Returns a function that gives the line under an entry's title, without its price. */
-export function useEntryDescription(): (entry: RecordEntry) => string {
-  const { t } = useTranslation('records');
+export function useEntryDescription(): EntryDescriber {
   const format = useFormatters();
-  const formatQuantity = useQuantityFormatter();
+  const describePurchase = usePurchaseDescription();
   return entry => {
     switch (entry.kind) {
       case 'paint':
         return joinFacts([entry.paintSurface, entry.paintSheen, entry.paintBrand, entry.paintCode]);
       case 'professional':
         return joinFacts([entry.trade, entry.date && format.month(entry.date)]);
-      case 'purchase': {
-        const { quantity, unit } = entry;
-        return joinFacts([
-          quantity !== null && quantity !== 1 && formatQuantity({ quantity, unit: unit ?? '' }),
-          entry.vendor ?? entry.brand,
-          entry.receiptFileId && t('list.receiptSaved'),
-        ]);
-      }
+      case 'purchase':
+        return describePurchase(entry);
     }
   };
 }

@@ -12,6 +12,7 @@ import {
   sumEntryPrices,
   type EntrySections,
 } from '../domain/entries';
+import { joinFacts } from '../domain/joinFacts';
 import { findRoomGroup, groupEntriesByRoom } from '../domain/roomGroups';
 
 interface RecordsOverview {
@@ -46,7 +47,7 @@ export function useRecordsOverview(): RecordsOverview {
   ];
 
   return {
-    summary: summaryParts.filter(Boolean).join(' · '),
+    summary: joinFacts(summaryParts),
     canAdd: useActiveHome()?.capabilities.canEdit ?? false,
     roomChoices: groups.map(({ room }) => ({
       value: room?.id ?? null,

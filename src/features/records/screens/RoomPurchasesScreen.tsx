@@ -9,7 +9,7 @@ import { GroupedList, MissingRowScreen, Screen, StackHeader } from '@/shared/ui'
 import { PurchaseRow } from '../components/list/PurchaseRow';
 import { splitIntoSections, sumEntryPrices } from '../domain/entries';
 import { findRoomGroup, groupEntriesByRoom } from '../domain/roomGroups';
-import { joinFacts } from '../hooks/useEntryDescription';
+import { joinFacts } from '../domain/joinFacts';
 
 export function RoomPurchasesScreen({
   route,

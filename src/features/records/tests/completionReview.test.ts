@@ -6,6 +6,7 @@ import {
 } from '../domain/completionReview';
 import { deriveEntryId } from '../domain/recordSources';
 
+const TODAY = '2027-01-11';
 const PROJECT = buildRow('project', { id: 'project', status: 'active', plannedDurationDays: 8 });
 const DONE_PHASE = buildRow('phase', { status: 'done' });
 
@@ -24,7 +25,7 @@ it('counts what was spent or is owed as the cost, but no unordered estimate', ()
     expense: [buildRow('expense', { amount: 50_000 })],
   });
 
-  expect(computeCompletionSummary(reader, PROJECT)).toMatchObject({
+  expect(computeCompletionSummary(reader, PROJECT, TODAY)).toMatchObject({
     cost: 250_000,
     stillToPay: 200_000,
   });
@@ -34,10 +35,17 @@ it('counts the days between phases in the time taken', () => {
   const laterPhase = buildRow('phase', { order: 1, durationDays: 3, lagDays: 2 });
   const reader = createHomeReader({ phase: [DONE_PHASE, laterPhase] });
 
-  expect(computeCompletionSummary(reader, PROJECT)).toMatchObject({
+  expect(computeCompletionSummary(reader, PROJECT, TODAY)).toMatchObject({
     dayCount: 10,
     plannedDayCount: 8,
   });
+});
+
+it('ends the time taken on the day of an early completion', () => {
+  const reader = createHomeReader({ phase: [DONE_PHASE] });
+  const project = { ...PROJECT, startDate: '2027-01-09' };
+
+  expect(computeCompletionSummary(reader, project, TODAY).dayCount).toBe(3);
 });
 
 it('counts open to-dos and undelivered items', () => {

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Project } from '@/shared/domain/entities';
 import { useFormatters } from '@/shared/i18n/useFormatters';
+import { useToday } from '@/shared/ports';
 import { useActiveHome, useHomeReader } from '@/shared/sync';
 
 import { computeCompletionSummary } from '../../domain/completionReview';
-import { joinFacts } from '../../hooks/useEntryDescription';
+import { joinFacts } from '../../domain/joinFacts';
 import { ComparisonCard, type Comparison } from './ComparisonCard';
 
 /** Cost against budget, and days against plan. */
@@ -15,7 +16,7 @@ export function CompletionFigures({ project }: { project: Project }): ReactNode 
   const format = useFormatters();
   // Without budget tools nothing can be marked as paid, so every price would read as owed.
   const canUseBudget = useActiveHome()?.capabilities.canUseBudget;
-  const summary = computeCompletionSummary(useHomeReader(), project);
+  const summary = computeCompletionSummary(useHomeReader(), project, useToday());
   const { cost, stillToPay, budget, dayCount, plannedDayCount } = summary;
   const formatDays = (count: number): string => t('common:dayCount', { count });
 

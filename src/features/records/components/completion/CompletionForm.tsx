@@ -7,7 +7,7 @@ import { useIsProjectEditable } from '@/shared/sync';
 import { Banner, Button, Footer, ScrollBody, Text } from '@/shared/ui';
 
 import { useCanStoreRecords } from '../../hooks/useCommitEntries';
-import { joinFacts } from '../../hooks/useEntryDescription';
+import { joinFacts } from '../../domain/joinFacts';
 import { useProjectCompletion } from '../../hooks/useProjectCompletion';
 import { CompletionFigures } from './CompletionFigures';
 import { CompletionPrompts } from './CompletionPrompts';

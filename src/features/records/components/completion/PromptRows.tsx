@@ -7,7 +7,7 @@ import type { Item } from '@/shared/domain/entities';
 import { useCommit, useRow } from '@/shared/sync';
 import { ListRow, Text, useDisclosure } from '@/shared/ui';
 
-import { joinFacts } from '../../hooks/useEntryDescription';
+import { joinFacts } from '../../domain/joinFacts';
 import { WarrantyBadge } from '../WarrantyBadge';
 
 function AddLabel({ label }: { label: string }): ReactNode {

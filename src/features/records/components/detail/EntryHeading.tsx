@@ -6,7 +6,7 @@ import { useRow } from '@/shared/sync';
 import { Text } from '@/shared/ui';
 
 import { getEntryTitle } from '../../domain/entries';
-import { joinFacts } from '../../hooks/useEntryDescription';
+import { joinFacts } from '../../domain/joinFacts';
 import { PaintSample } from '../PaintSample';
 
 export function EntryHeading({ entry }: { entry: RecordEntry }): ReactNode {

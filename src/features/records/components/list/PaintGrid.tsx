@@ -4,11 +4,11 @@ import { Pressable, View } from 'react-native';
 import type { RecordEntry } from '@/shared/domain/entities';
 import { Card, Text, useTextMinWidth } from '@/shared/ui';
 
-import { joinFacts } from '../../hooks/useEntryDescription';
+import { joinFacts } from '../../domain/joinFacts';
 import { useOpenEntry } from '../../hooks/useOpenEntry';
 import { PaintSample } from '../PaintSample';
 
-const TILE_MIN_WIDTH = 90;
+const TILE_MIN_WIDTH = 86;
 
 function PaintTile({ entry }: { entry: RecordEntry }): ReactNode {
   const surface = entry.paintSurface ?? (entry.kind !== 'paint' && entry.name);

@@ -6,7 +6,7 @@ import type { RecordEntry } from '@/shared/domain/entities';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { Badge } from '@/shared/ui';
 
-import { joinFacts } from '../../hooks/useEntryDescription';
+import { joinFacts } from '../../domain/joinFacts';
 import { WarrantyBadge } from '../WarrantyBadge';
 import { EntryRow } from './EntryRow';
 

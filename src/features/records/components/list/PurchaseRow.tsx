@@ -4,14 +4,17 @@ import type { RecordEntry } from '@/shared/domain/entities';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { Text } from '@/shared/ui';
 
+import { usePurchaseDescription } from '../../hooks/useEntryDescription';
 import { EntryRow } from './EntryRow';
 
 export function PurchaseRow({ entry }: { entry: RecordEntry }): ReactNode {
   const format = useFormatters();
+  const describePurchase = usePurchaseDescription();
   return (
     <EntryRow
       entry={entry}
       title={entry.name}
+      subtitle={describePurchase(entry)}
       trailing={
         entry.price !== null && <Text variant="bodyStrong">{format.money(entry.price)}</Text>
       }
