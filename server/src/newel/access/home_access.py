@@ -26,6 +26,7 @@ class HomeAccess:
     # These two are only computed on the free plan.
     read_only_project_ids: frozenset[UUID]
     other_open_project_count: int
+    replica_generation: int
 
     @property
     def home_id(self) -> UUID:
@@ -37,9 +38,9 @@ class HomeAccess:
 
     @property
     def version(self) -> int:
-        """A number that changes whenever the set of readable rows does."""
+        """A number that changes whenever the set of readable rows does, and after a restore."""
         scope = sorted(map(str, self.project_ids)) if self.is_contractor else ["home"]
-        return zlib.crc32(",".join(scope).encode())
+        return zlib.crc32(",".join(scope).encode(), self.replica_generation)
 
     @cached_property
     def capabilities(self) -> Capabilities:

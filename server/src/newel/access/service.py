@@ -1,7 +1,6 @@
 """Loads a user's access to homes."""
 
 from collections import defaultdict
-from datetime import datetime
 from uuid import UUID
 
 from newel.access import queries
@@ -25,7 +24,7 @@ async def list_home_access(transaction: Transaction, user_id: UUID) -> list[Home
     rows_by_home: defaultdict[UUID, list[Row]] = defaultdict(list)
     for row in await transaction.fetch_rows(queries.SELECT_ALL_ACCESS, parameters):
         rows_by_home[row["home_id"]].append(row)
-    return [_build_access(user_id, rows, transaction.now) for rows in rows_by_home.values()]
+    return [_build_access(user_id, rows, transaction) for rows in rows_by_home.values()]
 
 
 async def load_home_access(
@@ -40,7 +39,7 @@ async def load_home_access(
     rows = await transaction.fetch_rows(statement, parameters)
     if not rows:
         raise HomeNotFoundError(home_id)
-    return _build_access(user_id, rows, transaction.now)
+    return _build_access(user_id, rows, transaction)
 
 
 async def load_session_access(
@@ -58,7 +57,7 @@ async def load_session_access(
     if not rows:
         await load_session_user(transaction, token)  # A revoked token is a 401, not a 404.
         raise HomeNotFoundError(home_id)
-    return _build_access(token.user_id, rows, transaction.now)
+    return _build_access(token.user_id, rows, transaction)
 
 
 async def has_joined_home(transaction: Transaction, user_id: UUID, home_id: UUID) -> bool:
@@ -72,9 +71,9 @@ async def list_open_projects(transaction: Transaction, owner_id: UUID) -> list[R
     return await transaction.fetch_rows(queries.SELECT_OPEN_PROJECTS, {"owner_id": owner_id})
 
 
-def _build_access(user_id: UUID, memberships: list[Row], now: datetime) -> HomeAccess:
+def _build_access(user_id: UUID, memberships: list[Row], transaction: Transaction) -> HomeAccess:
     row = min(memberships, key=lambda membership: _ROLES_BY_PRIVILEGE.index(membership["role"]))
-    is_paid = get_current_plan(row["plan"], row["plan_expires_at"], now) == Plan.PAID
+    is_paid = get_current_plan(row["plan"], row["plan_expires_at"], transaction.now) == Plan.PAID
     open_ids = row["open_project_ids"] or []
     open_ids_in_home = {
         project_id
@@ -92,4 +91,5 @@ def _build_access(user_id: UUID, memberships: list[Row], now: datetime) -> HomeA
         project_ids=frozenset(m["project_id"] for m in memberships if m["project_id"]),
         read_only_project_ids=frozenset(open_ids_in_home - {editable_id}),
         other_open_project_count=len(open_ids) - len(open_ids_in_home),
+        replica_generation=transaction.context.settings.replica_generation,
     )
