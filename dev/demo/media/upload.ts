@@ -1,0 +1,26 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { AxiosInstance } from 'axios';
+
+import { PROJECT_ROOT } from '../../environment';
+
+export const MEDIA_DIRECTORY = path.join(PROJECT_ROOT, 'dev/demo/media/rendered');
+
+export function readMedia(fileName: string): Buffer {
+  return readFileSync(path.join(MEDIA_DIRECTORY, fileName));
+}
+
+/** Uploads the content of a row that the server already has. */
+export async function uploadContent(
+  { api, homeId }: { api: AxiosInstance; homeId: string },
+  entity: 'fileDoc' | 'inspirationPin',
+  rowId: string,
+  content: Buffer,
+): Promise<void> {
+  await api.postForm(
+    '/files',
+    { file: new Blob([new Uint8Array(content)]) },
+    { params: { homeId, entity, rowId } },
+  );
+}

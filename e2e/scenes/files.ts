@@ -1,0 +1,72 @@
+import { createRow } from '@/shared/domain/changes';
+
+import { addDocument, openFilesTab, RECEIPT_PDF, waitForImages } from '../support/files';
+import type { Scene, SceneContext } from '../support/scene';
+
+async function openList({ page }: SceneContext): Promise<void> {
+  await openFilesTab(page);
+  await waitForImages(page, 1);
+}
+
+async function openPreview(context: SceneContext, fileName: RegExp): Promise<void> {
+  await openList(context);
+  await context.page.getByRole('button', { name: fileName }).click();
+  await context.page.getByRole('heading', { name: fileName }).waitFor();
+}
+
+export const scenes: Scene[] = [
+  { name: 'list', isMain: true, open: openList },
+  {
+    name: 'empty',
+    user: { home: 'empty' },
+    prepare: ({ home, getId }) =>
+      home.commit([
+        createRow('project', getId('project'), {
+          name: 'Kitchen remodel',
+          templateKey: 'kitchen',
+          startDate: '2027-03-01',
+        }),
+      ]),
+    open: ({ page }) => openFilesTab(page),
+  },
+  {
+    name: 'sources',
+    async open(context) {
+      await openList(context);
+      await context.page.getByRole('button', { name: 'Add a file' }).click();
+    },
+  },
+  {
+    name: 'naming-offline',
+    async open(context) {
+      await openList(context);
+      await context.device.goOffline();
+      await addDocument(context.device, RECEIPT_PDF);
+      await context.page.getByRole('radio', { name: 'Receipt', exact: true }).click();
+    },
+  },
+  { name: 'document', isMain: true, open: context => openPreview(context, /^Building permit/) },
+  {
+    name: 'photo',
+    async open(context) {
+      await openPreview(context, /^Millbrook receipt/);
+      await waitForImages(context.page, 3);
+    },
+  },
+  {
+    name: 'upload-refused',
+    async open(context) {
+      const { page, device } = context;
+      await openList(context);
+      await device.goOffline();
+      await addDocument(device, RECEIPT_PDF);
+      await page.getByRole('radio', { name: 'Receipt', exact: true }).click();
+      await page.getByRole('button', { name: 'Save' }).click();
+      await page.route('**/files?*', route =>
+        route.fulfill({ status: 413, json: { code: 'too_large' } }),
+      );
+      await device.goOnline();
+      await page.getByRole('button', { name: /Not uploaded/ }).click();
+    },
+  },
+];
