@@ -18,9 +18,7 @@ export async function uploadContent(
   rowId: string,
   content: Buffer,
 ): Promise<void> {
-  await api.postForm(
-    '/files',
-    { file: new Blob([new Uint8Array(content)]) },
-    { params: { homeId, entity, rowId } },
-  );
+  const form = new FormData();
+  form.append('file', new File([new Uint8Array(content)], 'upload'));
+  await api.post('/files', form, { params: { homeId, entity, rowId } });
 }
