@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { createRow } from '@/shared/domain/changes';
 
 import {
@@ -19,12 +17,11 @@ async function openKitchenBoard({ page }: SceneContext): Promise<void> {
   await waitForImages(page, COVER_IMAGE_COUNT + 6);
 }
 
-async function openPin(context: SceneContext, title = 'Sage and brass'): Promise<Page> {
+async function openPin(context: SceneContext, title = 'Sage and brass'): Promise<void> {
   await openKitchenBoard(context);
   await context.page.getByRole('button', { name: title }).click();
   await context.page.getByRole('heading', { name: title }).waitFor();
   await waitForImages(context.page, COVER_IMAGE_COUNT + 8);
-  return context.page;
 }
 
 const emptyBoardOptions: Pick<Scene, 'user' | 'prepare'> = {
@@ -64,30 +61,33 @@ export const scenes: Scene[] = [
   {
     name: 'viewer',
     isMain: true,
-    open: async context => void (await openPin(context, 'Dome pendants over the island')),
+    open: context => openPin(context, 'Dome pendants over the island'),
   },
   {
     name: 'viewer-product',
-    open: async context => void (await openPin(context, 'Pull-down faucet, brushed brass')),
+    open: context => openPin(context, 'Pull-down faucet, brushed brass'),
   },
   {
     name: 'edit-pin',
     async open(context) {
-      const page = await openPin(context);
+      const { page } = context;
+      await openPin(context);
       await page.getByRole('button', { name: 'Edit pin' }).click();
     },
   },
   {
     name: 'add-to-checklist',
     async open(context) {
-      const page = await openPin(context);
+      const { page } = context;
+      await openPin(context);
       await page.getByRole('button', { name: 'Add to checklist' }).click();
     },
   },
   {
     name: 'tagged-item',
     async open(context) {
-      const page = await openPin(context);
+      const { page } = context;
+      await openPin(context);
       await page.getByRole('button', { name: 'Shaker cabinets', exact: true }).click();
       await page.getByRole('button', { name: 'Add a file' }).scrollIntoViewIfNeeded();
       await page.getByRole('button', { name: 'Long pulls on navy' }).scrollIntoViewIfNeeded();

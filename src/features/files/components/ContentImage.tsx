@@ -10,6 +10,8 @@ import { useContentUri } from '../hooks/useContentUri';
 import { FillImage } from './FillImage';
 import { PinchZoom } from './PinchZoom';
 
+const BACKDROP_BLUR_RADIUS = 40;
+
 /** Fits a whole image into its parent. The thumbnail stands in while the original is missing. */
 export function ContentImage({ row, label }: { row: ContentRow; label: string }): ReactNode {
   const { t } = useTranslation(['files', 'common']);
@@ -28,15 +30,20 @@ export function ContentImage({ row, label }: { row: ContentRow; label: string })
     );
   }
   return (
-    <PinchZoom>
-      <View accessible role="img" aria-label={label} className="flex-1">
-        <FillImage uri={thumbnailUri} resizeMode="contain" />
-        <FillImage
-          uri={originalUri}
-          resizeMode="contain"
-          fallback={originalUri && <Text>{t('unavailable.notAnImage')}</Text>}
-        />
+    <>
+      <View className="absolute inset-0 opacity-50">
+        <FillImage uri={thumbnailUri} blurRadius={BACKDROP_BLUR_RADIUS} />
       </View>
-    </PinchZoom>
+      <PinchZoom>
+        <View accessible role="img" aria-label={label} className="flex-1">
+          <FillImage uri={thumbnailUri} resizeMode="contain" />
+          <FillImage
+            uri={originalUri}
+            resizeMode="contain"
+            fallback={originalUri && <Text>{t('unavailable.notAnImage')}</Text>}
+          />
+        </View>
+      </PinchZoom>
+    </>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { FileDoc } from '@/shared/domain/entities';
-import { Badge, IconTile, TONE_FILL_CLASSES } from '@/shared/ui';
+import { Badge, IconTile } from '@/shared/ui';
 
 import { findNameExtension, getExternalFileName } from '../domain/fileContent';
 import { FILE_KIND_APPEARANCES } from './fileAppearance';
@@ -15,7 +15,7 @@ export function DocumentCover({ file }: { file: FileDoc }): ReactNode {
   const { icon, tone } = FILE_KIND_APPEARANCES[file.kind];
   const extension = findNameExtension(getExternalFileName(file));
   return (
-    <View aria-hidden className={clsx('items-center rounded-card py-7', TONE_FILL_CLASSES[tone])}>
+    <View aria-hidden className="items-center rounded-card bg-muted py-7">
       <View className="w-36 items-start gap-2.5 rounded-control border border-border bg-card p-4">
         <IconTile icon={icon} tone={tone} />
         {LINE_WIDTH_CLASSES.map((widthClass, index) => (

@@ -11,6 +11,8 @@ export type ContentVariant = Schemas['Variant'];
 
 const EXTENSIONS_BY_MIME: Record<string, readonly string[]> = {
   'application/pdf': ['pdf'],
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet': ['xlsx'],
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document': ['docx'],
   'image/apng': ['png'],
   'image/avif': ['avif'],
   'image/gif': ['gif'],

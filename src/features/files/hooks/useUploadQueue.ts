@@ -28,6 +28,8 @@ export function useUploadQueue(): void {
     contentStore
       .removeObsoleteContent((homeId, rowId) => isContentObsolete(engine, homeId, rowId))
       .catch(services.crashReports.recordError);
-    return () => void queue.stop();
+    return () => {
+      void queue.stop();
+    };
   }, [api, contentStore, engine, services]);
 }
