@@ -7,13 +7,14 @@ from tests.deployment.programs import wait_until
 from tests.deployment.stack import Stack
 from tests.faults.client import LoadClient
 
-PROGRAM_NAMES = ("api", "smtp", "worker", "redis", "postgres")
+# The first three leave messages that are retried after 20 seconds, which pass during the others.
+PROGRAM_NAMES = ("postgres", "redis", "worker", "smtp", "api")
 # Longer than the interval between messages, so that some arrive during every outage.
 OUTAGE_SECONDS = 1
 
 
 async def kill_programs_under_load(stack: Stack, clients: list[LoadClient]) -> None:
-    """Return once the load has stopped and every replica shows all acknowledged work."""
+    """Restart only the killed process, and fail unless the others and the clients recover."""
     async with asyncio.TaskGroup() as tasks:
         listeners = [tasks.create_task(client.follow_notices()) for client in clients]
         writers = [tasks.create_task(client.send_edits()) for client in clients]
