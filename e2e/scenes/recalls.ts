@@ -1,3 +1,5 @@
+import { updateRow } from '@/shared/domain/changes';
+
 import { openRecords } from '../support/records';
 import type { Scene, SceneContext } from '../support/scene';
 
@@ -26,6 +28,17 @@ export const scenes: Scene[] = [
     async open(context) {
       await openMatch(context);
       await context.page.getByRole('button', { name: 'Not affected' }).click();
+    },
+  },
+  {
+    name: 'item',
+    prepare: ({ home, getId }) =>
+      home.commit([
+        updateRow('item', getId('item.dishwasher'), { brand: 'Bosch', modelNumber: 'SHE53T55UC' }),
+      ]),
+    async open({ page }) {
+      await page.getByRole('button', { name: /^Dishwasher may be recalled/ }).click();
+      await page.getByRole('link', { name: 'Read the notice' }).waitFor();
     },
   },
   { name: 'overview', open: openOverview },

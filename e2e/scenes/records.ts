@@ -66,6 +66,13 @@ export const scenes: Scene[] = [
       await openNewEntryForm(page, 'Appliance');
     },
   },
+  {
+    name: 'new-paint-entry',
+    async open({ page }) {
+      await openRecords(page);
+      await addEntry(page, 'Paint color', { 'Color name': 'Chalk' });
+    },
+  },
   { name: 'paint-entry', open: ({ page }) => openEntry(page, /^Sea Glass/) },
   { name: 'appliance-entry', isMain: true, open: ({ page }) => openEntry(page, /^Exhaust fan/) },
   { name: 'professional-entry', open: ({ page }) => openEntry(page, /^Riverside Tile/) },
