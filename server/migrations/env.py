@@ -18,7 +18,9 @@ async def connect_and_migrate() -> None:
     # The `alembic` command passes no attributes, so it reads DATABASE_URL.
     engine = create_engine(DatabaseSettings(**context.config.attributes))
     try:
-        async with engine.connect() as connection:
+        async with engine.execution_options(
+            isolation_level="READ COMMITTED"
+        ).connect() as connection:
             await connection.run_sync(run_migrations)
     finally:
         await engine.dispose()

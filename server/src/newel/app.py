@@ -1,5 +1,6 @@
 """The HTTP and WebSocket API."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -67,6 +68,8 @@ def create_unbound_app() -> FastAPI:
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
         generate_unique_id_function=lambda route: route.name,
         docs=None,
+        # Otherwise every request searches for OpenTelemetry providers, and none is set up.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     add_error_handlers(app)
     app.add_middleware(BodyLimitErrorMiddleware)
@@ -81,6 +84,9 @@ def create_unbound_app() -> FastAPI:
 async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context = app.state.context
     app.state.notice_hub = NoticeHub(context)
+    # Schemas and modules live as long as the process, so spare each collection from scanning them.
+    gc.collect()
+    gc.freeze()
     try:
         async with app.state.notice_hub.run_in_background():
             yield

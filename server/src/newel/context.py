@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import cached_property
 from typing import TYPE_CHECKING
 
 from arq import ArqRedis
@@ -22,11 +21,6 @@ class AppContext:
     engine: AsyncEngine
     redis: ArqRedis
     observers: Sequence["Observer"]
-
-    @cached_property
-    def autocommit_engine(self) -> AsyncEngine:
-        """A view of `engine` whose connections send no BEGIN or COMMIT."""
-        return self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     @property
     def job_queue_name(self) -> str:

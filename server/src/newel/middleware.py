@@ -4,6 +4,7 @@ import time
 from dataclasses import dataclass
 from http import HTTPStatus
 
+import asyncpg
 import structlog
 from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -15,7 +16,16 @@ from newel.errors import ErrorBody
 
 logger = structlog.get_logger()
 
-CONNECTION_ERRORS = (OSError, InterfaceError, OperationalError, PoolTimeoutError)
+CONNECTION_ERRORS = (
+    OSError,
+    InterfaceError,
+    OperationalError,
+    PoolTimeoutError,
+    # Compiled queries, BEGIN and COMMIT raise the driver's own errors.
+    asyncpg.InterfaceError,
+    asyncpg.OperatorInterventionError,
+    asyncpg.PostgresConnectionError,
+)
 
 
 @dataclass(frozen=True)

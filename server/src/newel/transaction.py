@@ -1,14 +1,17 @@
 """The unit of work of a request or a job: one connection, one commit, then its side effects."""
 
+import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable, Mapping, Sequence
 from contextlib import asynccontextmanager
-from typing import Any
+from typing import Any, cast
 
 import structlog
+from asyncpg import Connection, Record
 from sqlalchemy import CursorResult, Executable
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from newel.compiled_query import CompiledQuery
 from newel.context import AppContext
 from newel.live.notices import Notice
 
@@ -18,11 +21,15 @@ Parameters = Mapping[str, Any] | Sequence[Mapping[str, Any]] | None
 
 
 class Transaction:
-    def __init__(self, context: AppContext, connection: AsyncConnection) -> None:
+    def __init__(
+        self, context: AppContext, connection: AsyncConnection, driver: Connection
+    ) -> None:
         self.context = context
         self.now = context.ports.clock.get_time()
         self.now_ms = int(self.now.timestamp() * 1000)
         self._connection = connection
+        # The asyncpg connection that `connection` wraps.
+        self._driver = driver
         self._session: AsyncSession | None = None
         self._side_effects: list[Callable[[], Awaitable[object]]] = []
 
@@ -40,9 +47,16 @@ class Transaction:
         await self.flush()
         return await self._connection.execute(statement, parameters)
 
+    async def run_query(self, query: CompiledQuery, parameters: Mapping[str, Any]) -> list[Record]:
+        """Run a compiled statement, after any pending changes of `session`."""
+        await self.flush()
+        return await self._driver.fetch(query.sql, *query.build_arguments(parameters))
+
     async def fetch_rows(
-        self, statement: Executable, parameters: Parameters = None
+        self, statement: Executable | CompiledQuery, parameters: Mapping[str, Any] | None = None
     ) -> list[dict[str, Any]]:
+        if isinstance(statement, CompiledQuery):
+            return [dict(row.items()) for row in await self.run_query(statement, parameters or {})]
         result = await self.execute(statement, parameters)
         # SQLAlchemy's column names are a subclass of `str`, which orjson refuses as keys.
         names = [str(name) for name in result.keys()]  # noqa: SIM118
@@ -83,22 +97,23 @@ class Transaction:
 @asynccontextmanager
 async def open_transaction(context: AppContext) -> AsyncIterator[Transaction]:
     """Commit when the block ends, or roll back if it raises."""
-    async with context.engine.begin() as connection:
-        transaction = Transaction(context, connection)
-        try:
-            yield transaction
-            await transaction.flush()
-        finally:
-            await transaction._close_session()
+    async with open_reader(context) as transaction, transaction._driver.transaction():
+        yield transaction
+        await transaction.flush()
     await transaction._run_side_effects()
 
 
 @asynccontextmanager
 async def open_reader(context: AppContext) -> AsyncIterator[Transaction]:
     """Read without BEGIN and COMMIT, which saves two round trips. Not for writes."""
-    async with context.autocommit_engine.connect() as connection:
-        reader = Transaction(context, connection)
+    async with context.engine.connect() as connection:
+        driver = cast(Connection, (await connection.get_raw_connection()).driver_connection)
+        reader = Transaction(context, connection, driver)
         try:
             yield reader
+        except asyncio.CancelledError:
+            # An interrupted BEGIN or ROLLBACK could leave a transaction open for the next user.
+            driver.terminate()
+            raise
         finally:
             await reader._close_session()

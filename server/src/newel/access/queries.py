@@ -4,6 +4,7 @@ from sqlalchemy import bindparam, func, or_, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from newel.auth.models import AuthSession
+from newel.compiled_query import CompiledQuery
 from newel.homes.models import Home
 from newel.members.models import Membership, MembershipStatus
 from newel.projects.models import OPEN_PROJECT_STATUSES, Project
@@ -68,13 +69,15 @@ _select_access = (
         or_(_home.c.closes_at.is_(None), _home.c.closes_at > bindparam("now")),
     )
 )
-SELECT_ALL_ACCESS = _select_access.order_by(_home.c.created_at, _home.c.id)
-SELECT_HOME_ACCESS = _select_access.where(_membership.c.home_id == bindparam("home_id"))
-LOCK_HOME_ACCESS = SELECT_HOME_ACCESS.with_for_update(of=_home, key_share=True)
-
+_select_home_access = _select_access.where(_membership.c.home_id == bindparam("home_id"))
+_lock_home_access = _select_home_access.with_for_update(of=_home, key_share=True)
 _has_session = select(_session.c.id).where(_session.c.id == bindparam("session_id")).exists()
-SELECT_SESSION_ACCESS = SELECT_HOME_ACCESS.where(_has_session)
-LOCK_SESSION_ACCESS = LOCK_HOME_ACCESS.where(_has_session)
+
+SELECT_ALL_ACCESS = CompiledQuery(_select_access.order_by(_home.c.created_at, _home.c.id))
+SELECT_HOME_ACCESS = CompiledQuery(_select_home_access)
+LOCK_HOME_ACCESS = CompiledQuery(_lock_home_access)
+SELECT_SESSION_ACCESS = CompiledQuery(_select_home_access.where(_has_session))
+LOCK_SESSION_ACCESS = CompiledQuery(_lock_home_access.where(_has_session))
 
 SELECT_OPEN_PROJECTS = (
     select(_owned_project.c.id, _owned_project.c.home_id, _owned_project.c.name)

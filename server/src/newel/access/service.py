@@ -84,7 +84,7 @@ def _build_access(user_id: UUID, memberships: list[Row], transaction: Transactio
     return HomeAccess(
         user_id=user_id,
         owner_id=row["owner_id"],
-        role=row["role"],
+        role=Role(row["role"]),
         head=HomeHead(row["home_id"], row["head_revision"], row["entity_revisions"]),
         is_paid=is_paid,
         closes_at=row["closes_at"],

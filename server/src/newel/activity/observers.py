@@ -1,12 +1,10 @@
 from uuid import UUID
 
-from pydantic_core import to_jsonable_python
-from sqlalchemy import insert
-
 from newel.access.reads import get_project_id
 from newel.activity.events import ActivityEvent, iterate_events
 from newel.activity.models import ActivityEntry, ActivityKind
 from newel.budget.entities import EXPENSE
+from newel.bulk_queries import build_bulk_insert
 from newel.projects.entities import PROJECT
 from newel.projects.models import Phase
 from newel.proposals.entities import DATE_PROPOSAL
@@ -14,7 +12,9 @@ from newel.sync.changes import MergeResult, Observer, RowWrite
 from newel.tables import get_table
 from newel.transaction import Transaction
 
-_INSERT_ENTRIES = insert(get_table(ActivityEntry))
+_INSERT_ENTRIES = build_bulk_insert(
+    get_table(ActivityEntry), [name for name in ActivityEntry.model_fields if name != "id"]
+)
 
 
 async def record_activity(transaction: Transaction, result: MergeResult) -> None:
@@ -29,13 +29,13 @@ async def record_activity(transaction: Transaction, result: MergeResult) -> None
                 "kind": event.kind,
                 "subject_id": subject_id,
                 "subject_name": subject_name,
-                "old_value": to_jsonable_python(event.old_value),
-                "new_value": to_jsonable_python(event.new_value),
+                "old_value": event.old_value,
+                "new_value": event.new_value,
                 "created_at": transaction.now,
             }
         )
     if entries:
-        await transaction.execute(_INSERT_ENTRIES, entries)
+        await transaction.run_query(_INSERT_ENTRIES, {"rows": entries})
 
 
 def _list_events(result: MergeResult) -> list[tuple[RowWrite, ActivityEvent]]:

@@ -8,6 +8,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import Index, any_, bindparam, select
 from sqlmodel import SQLModel
 
+from newel.compiled_query import CompiledQuery
 from newel.sync.models import SyncedRow
 from newel.sync.schema_factory import build_partial_schema, get_declared_fields
 from newel.tables import add_check_constraints, get_table
@@ -65,7 +66,9 @@ class Entity:
         } | dict(list_references or {})
 
         self.select_rows = select(*(self.table.c[name] for name in self.row_fields))
-        self.select_rows_by_ids = self.select_rows.where(self.table.c.id == any_(bindparam("ids")))
+        self.select_rows_by_ids = CompiledQuery(
+            self.select_rows.where(self.table.c.id == any_(bindparam("ids")))
+        )
         self._values_adapter: TypeAdapter[Row] = TypeAdapter(
             build_partial_schema(f"{model.__name__}Values", self.row_fields)
         )

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
+from newel.compiled_query import CompiledQuery
 from newel.errors import HomeNotFoundError
 from newel.homes.models import Home
 from newel.sync.entity import Entity
@@ -15,12 +16,18 @@ from newel.transaction import Transaction
 _home = get_table(Home)
 _is_requested_home = _home.c.id == bindparam("requested_home_id")
 
-_LOCK_HEAD = (
+_LOCK_HEAD = CompiledQuery(
     select(_home.c.head_revision, _home.c.entity_revisions)
     .where(_is_requested_home)
     .with_for_update(key_share=True)
 )
-_UPDATE_HEAD = _home.update().where(_is_requested_home)
+_UPDATE_HEAD = CompiledQuery(
+    _home.update()
+    .where(_is_requested_home)
+    .values(
+        head_revision=bindparam("head_revision"), entity_revisions=bindparam("entity_revisions")
+    )
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -48,4 +55,4 @@ async def advance_head(
         "head_revision": revision,
         "entity_revisions": head.entity_revisions | {entity.name: revision for entity in entities},
     }
-    await transaction.execute(_UPDATE_HEAD, parameters)
+    await transaction.run_query(_UPDATE_HEAD, parameters)

@@ -4,13 +4,15 @@ from dataclasses import dataclass
 from functools import cache, lru_cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Executable, and_, bindparam, select, union_all
+from sqlalchemy import ColumnElement, and_, bindparam, select, union_all
 
 from newel.access.home_access import HomeAccess
 from newel.access.policies import POLICIES
+from newel.compiled_query import CompiledQuery
 from newel.entities import ENTITIES
 from newel.sync.entity import Entity, Row
 from newel.sync.head import HomeHead
+from newel.sync.serialization import serialize_records, serialize_rows
 from newel.transaction import Transaction
 
 PAGE_ROW_COUNT = 1_000
@@ -18,7 +20,8 @@ PAGE_ROW_COUNT = 1_000
 
 @dataclass(frozen=True, slots=True)
 class Page:
-    rows: dict[Entity, list[Row]]
+    # In the shape of `EntityRows`.
+    rows: dict[str, list[Row]]
     revision: int
     has_more: bool = False
     is_snapshot: bool = False
@@ -33,17 +36,18 @@ async def pull_page(transaction: Transaction, access: HomeAccess, since: int) ->
     head = access.head
     if since == head.revision:
         return Page({}, since)
-    # A cursor past the head means that the database was restored from a backup.
+    # Only a contractor's rows need filtering. A cursor past the head means that the database was
+    # restored from a backup.
     if access.is_contractor or since > head.revision:
         return await _read_snapshot(transaction, access)
 
     entities = tuple(e for e in ENTITIES if head.entity_revisions.get(e.name, 0) > since)
     page_end = await _find_page_end(transaction, head, entities, since)
     parameters = {"home_id": head.home_id, "since": since, "until": page_end}
-    rows = {
-        entity: await transaction.fetch_rows(_build_rows_query(entity), parameters)
-        for entity in entities
-    }
+    rows = {}
+    for entity in entities:
+        if records := await transaction.run_query(_build_rows_query(entity), parameters):
+            rows[entity.name] = serialize_records(entity, records)
     return Page(rows, page_end, has_more=page_end < head.revision)
 
 
@@ -57,6 +61,7 @@ async def _find_page_end(
         "home_id": head.home_id,
         "since": since,
         "until": head.revision,
+        "row_count": PAGE_ROW_COUNT,
         "offset": PAGE_ROW_COUNT - 1,
     }
     rows = await transaction.fetch_rows(_build_page_end_query(entities), parameters)
@@ -72,7 +77,7 @@ async def _read_snapshot(transaction: Transaction, access: HomeAccess) -> Page:
                 continue
             statement = statement.where(entity.table.c.deleted_at.is_(None))
         rows[entity] = await transaction.fetch_rows(statement)
-    return Page(rows, access.head.revision, is_snapshot=True)
+    return Page(serialize_rows(access, rows), access.head.revision, is_snapshot=True)
 
 
 def _build_range_condition(entity: Entity) -> ColumnElement[Any]:
@@ -85,13 +90,22 @@ def _build_range_condition(entity: Entity) -> ColumnElement[Any]:
 
 
 @cache
-def _build_rows_query(entity: Entity) -> Executable:
-    return entity.select_rows.where(_build_range_condition(entity))
+def _build_rows_query(entity: Entity) -> CompiledQuery:
+    return CompiledQuery(entity.select_rows.where(_build_range_condition(entity)))
 
 
 @lru_cache(maxsize=256)
-def _build_page_end_query(entities: tuple[Entity, ...]) -> Executable:
+def _build_page_end_query(entities: tuple[Entity, ...]) -> CompiledQuery:
+    # The limit on each table keeps the cost of a page independent of the rows that follow it.
     revisions = union_all(
-        *(select(e.table.c.revision).where(_build_range_condition(e)) for e in entities)
+        *(
+            select(entity.table.c.revision)
+            .where(_build_range_condition(entity))
+            .order_by(entity.table.c.revision)
+            .limit(bindparam("row_count"))
+            for entity in entities
+        )
     ).subquery()
-    return select(revisions).order_by(revisions.c.revision).offset(bindparam("offset")).limit(1)
+    return CompiledQuery(
+        select(revisions).order_by(revisions.c.revision).offset(bindparam("offset")).limit(1)
+    )

@@ -6,6 +6,7 @@ from sqlalchemy import Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from newel.access.home_access import HomeAccess
+from newel.compiled_query import CompiledQuery
 from newel.sync.changes import Actor, MergeResult
 from newel.sync.merge import ChangeGroup, merge_groups
 from newel.sync.models import AppliedMutation
@@ -15,7 +16,7 @@ from newel.transaction import Transaction
 
 _log = get_table(AppliedMutation)
 
-_RECORD_MUTATIONS = (
+_RECORD_MUTATIONS = CompiledQuery(
     insert(_log)
     .from_select(
         ["home_id", "id", "applied_at"],
@@ -36,7 +37,7 @@ async def push_mutations(
     """Merge those of `mutations` that are new. `access` must hold the lock of its home."""
     parameters = {"home_id": access.home_id, "ids": [mutation.id for mutation in mutations]}
     new_ids: set[UUID] = {
-        row["id"] for row in await transaction.fetch_rows(_RECORD_MUTATIONS, parameters)
+        row["id"] for row in await transaction.run_query(_RECORD_MUTATIONS, parameters)
     }
     groups = []
     for mutation in mutations:

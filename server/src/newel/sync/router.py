@@ -54,6 +54,6 @@ async def pull_changes(
             "isSnapshot": page.is_snapshot,
             "accessVersion": access.version,
             "serverTime": reader.now_ms,
-            "rows": serialize_rows(access, page.rows),
+            "rows": page.rows,
         }
     )

@@ -3,6 +3,7 @@
 from typing import Any
 
 import orjson
+from asyncpg import Record
 from fastapi import Response
 
 from newel.access.home_access import HomeAccess
@@ -20,6 +21,12 @@ def serialize_rows(access: HomeAccess, rows: dict[Entity, list[Row]]) -> dict[st
                 {wire_names[name]: value for name, value in row.items()} for row in readable_rows
             ]
     return serialized
+
+
+def serialize_records(entity: Entity, records: list[Record]) -> list[Row]:
+    """Return every field of `records`, which `entity.select_rows` selected, by its wire name."""
+    wire_names = tuple(entity.wire_names.values())
+    return [dict(zip(wire_names, record, strict=True)) for record in records]
 
 
 def build_json_response(body: dict[str, Any]) -> Response:

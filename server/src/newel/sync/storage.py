@@ -2,9 +2,10 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from functools import cache, lru_cache
 
-from sqlalchemy import bindparam
-
+from newel.bulk_queries import build_bulk_insert, build_bulk_update
+from newel.compiled_query import CompiledQuery
 from newel.sync.changes import RowWrite
 from newel.sync.entity import Entity
 from newel.transaction import Transaction
@@ -21,19 +22,24 @@ async def store_writes(transaction: Transaction, writes: Sequence[RowWrite]) -> 
 async def _store_entity_writes(
     transaction: Transaction, entity: Entity, writes: Sequence[RowWrite]
 ) -> None:
-    table = entity.table
     final_rows = {write.id: write.new for write in writes}
     created_rows = [final_rows.pop(write.id) for write in writes if write.old is None]
     if created_rows:
-        await transaction.execute(table.insert(), created_rows)
+        await transaction.run_query(_build_insert(entity), {"rows": created_rows})
     if final_rows:
-        column_names = {"revision", "timestamps"}.union(
+        column_names = frozenset({"revision", "timestamps"}).union(
             *(write.changed_fields for write in writes if write.id in final_rows)
         )
-        parameters = [
-            {"row_id": row_id} | {name: row[name] for name in column_names}
-            for row_id, row in final_rows.items()
-        ]
-        await transaction.execute(
-            table.update().where(table.c.id == bindparam("row_id")), parameters
-        )
+        rows = [{name: row[name] for name in ("id", *column_names)} for row in final_rows.values()]
+        parameters = {"ids": list(final_rows), "rows": rows}
+        await transaction.run_query(_build_update(entity, column_names), parameters)
+
+
+@cache
+def _build_insert(entity: Entity) -> CompiledQuery:
+    return build_bulk_insert(entity.table, entity.row_fields)
+
+
+@lru_cache(maxsize=256)
+def _build_update(entity: Entity, column_names: frozenset[str]) -> CompiledQuery:
+    return build_bulk_update(entity.table, column_names)
