@@ -20,7 +20,9 @@ function buildRowsWithText(text: string): EntityRows {
   return {
     room: [room],
     project: [project],
-    item: [buildRow('item', { ...product, ...identity, projectId: project.id, status: 'installed' })],
+    item: [
+      buildRow('item', { ...product, ...identity, projectId: project.id, status: 'installed' }),
+    ],
     recordEntry: [
       buildRow('recordEntry', { kind: 'paint', ...paint, paintSurface: text, paintSwatch: text }),
       buildRow('recordEntry', { kind: 'professional', name: text, trade: text, phone: text }),

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
 import FileText from 'lucide-react-native/icons/file-text';
 import Hammer from 'lucide-react-native/icons/hammer';
-import HardHat from 'lucide-react-native/icons/hard-hat';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
 
-import { CATEGORY_ICONS } from '@/features/checklist';
+import { getItemIcon } from '@/features/checklist';
 import { summarizeNote } from '@/features/notes';
+import { getEntryAppearance, getEntryTitle } from '@/features/records';
 import { getDueDate } from '@/features/reminders';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useRow } from '@/shared/sync';
@@ -55,15 +54,15 @@ export function useResultAppearance({ entity, row }: ScreenResult): ResultAppear
       };
     case 'recordEntry':
       return {
-        icon: row.kind === 'professional' ? HardHat : Archive,
+        icon: getEntryAppearance(row).icon,
         swatch: row.paintSwatch,
-        title: row.paintColor ?? row.name,
+        title: getEntryTitle(row),
         details: [row.trade, roomName ?? projectName, row.paintSurface],
         open: () => navigate('RecordEntry', { entryId: row.id }),
       };
     case 'item':
       return {
-        icon: CATEGORY_ICONS[row.category],
+        icon: getItemIcon(row),
         swatch: row.paintSwatch,
         title: row.name,
         details: [projectName, t(`checklist:status.${row.status}`)],

@@ -1,3 +1,4 @@
+import { sumBy } from '@/shared/domain/decimal';
 import type { HomeReader } from '@/shared/domain/homeReader';
 
 import {
@@ -11,7 +12,6 @@ import type { ReportContext } from './reportContext';
 import {
   listReportProjects,
   listReportRooms,
-  sumAmounts,
   type ReportProject,
   type ReportRoom,
 } from './reportData';
@@ -27,7 +27,7 @@ function renderSummary(
   const warranties = purchases.filter(
     ({ warrantyUntil }) => warrantyUntil && warrantyUntil >= today,
   );
-  const total = sumAmounts(purchases.map(({ price }) => price));
+  const total = sumBy(purchases, ({ price }) => price ?? 0);
   const renderFigure = (label: string, value: string): Html =>
     html`<div>
       <dt>${label}</dt>

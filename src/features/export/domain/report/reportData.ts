@@ -1,5 +1,6 @@
 import { listOwnedProducts, sortNewestFirst, type OwnedProduct } from '@/features/reminders';
 import { toCalendarDate, type CalendarDate } from '@/shared/domain/calendarDate';
+import { sumBy } from '@/shared/domain/decimal';
 import type { Item, Professional, RecordEntry, Room } from '@/shared/domain/entities';
 import type { HomeReader } from '@/shared/domain/homeReader';
 import type { Milliunits } from '@/shared/domain/money';
@@ -33,22 +34,24 @@ export interface ReportService {
   lastDate: CalendarDate;
 }
 
-export function sumAmounts(amounts: readonly (Milliunits | null)[]): Milliunits {
-  return amounts.reduce<number>((total, amount) => total + (amount ?? 0), 0);
-}
-
 function sortByName<Named extends { name: string }>(rows: readonly Named[]): Named[] {
   const collator = new Intl.Collator();
   return [...rows].sort((first, second) => collator.compare(first.name, second.name));
 }
 
-function toReportProduct({ entity, row }: OwnedProduct): ReportProduct {
-  return entity === 'item' ? { ...row, date: row.orderDate, price: row.actualCost } : row;
+/** An item without a room takes its project's only room, as it will in Records. */
+function toReportProduct(reader: HomeReader, { entity, row }: OwnedProduct): ReportProduct {
+  if (entity === 'recordEntry') return row;
+  const [firstRoomId, ...otherRoomIds] = reader.getRow('project', row.projectId)?.roomIds ?? [];
+  const roomId = row.roomId ?? (otherRoomIds.length === 0 ? firstRoomId : undefined) ?? null;
+  return { ...row, roomId, date: row.orderDate, price: row.actualCost };
 }
 
 /** Lists the rooms that have a product, then the products without a room. */
 export function listReportRooms(reader: HomeReader): ReportRoom[] {
-  const products = sortByName(listOwnedProducts(reader).map(toReportProduct));
+  const products = sortByName(
+    listOwnedProducts(reader).map(product => toReportProduct(reader, product)),
+  );
   return [...sortByName(reader.listRows('room')), undefined].flatMap(room => {
     const roomProducts = products.filter(
       ({ roomId }) => reader.getRow('room', roomId ?? '') === room,
@@ -72,12 +75,12 @@ export function listReportProjects(reader: HomeReader): ReportProject[] {
     .listRows('project')
     .filter(project => project.status === 'active' || project.completedAt)
     .map(({ id, name, startDate, completedAt }) => {
-      const amounts = reader.listRowsBy('expense', 'projectId', id).map(({ amount }) => amount);
+      const expenses = reader.listRowsBy('expense', 'projectId', id);
       return {
         name,
         startDate,
         completionDate: completedAt && toCalendarDate(completedAt),
-        spent: amounts.length > 0 ? sumAmounts(amounts) : null,
+        spent: expenses.length > 0 ? sumBy(expenses, ({ amount }) => amount) : null,
       };
     })
     .sort((first, second) => second.startDate.localeCompare(first.startDate));
