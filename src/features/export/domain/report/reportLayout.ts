@@ -10,8 +10,9 @@ export function joinDetails(...details: (string | false | null | undefined)[]): 
   return details.filter(Boolean).join(' · ');
 }
 
-export function renderName(name: string, details?: string): Html {
-  return html`<strong>${name}</strong>${details && html`<small>${details}</small>`}`;
+export function renderName(name: string, ...detailLines: (string | null)[]): Html {
+  const details = detailLines.map(line => line && html`<small>${line}</small>`);
+  return html`<strong>${name}</strong>${details}`;
 }
 
 /** Omits the columns that are false or have no content, and the table when `rows` is empty. */

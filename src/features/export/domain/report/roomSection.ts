@@ -6,26 +6,22 @@ import { joinDetails, renderName, renderSection, renderTable } from './reportLay
 /** An SVG fill is printed even when the browser omits backgrounds. */
 function renderPaint(paint: ReportProduct): Html {
   const swatch = /^#[0-9a-f]{6}$/i.exec(paint.paintSwatch ?? '')?.[0] ?? 'none';
-  const product = joinDetails(paint.paintBrand, paint.paintCode);
+  const finish = joinDetails(paint.paintSurface, paint.paintSheen);
   return html`<li>
     <svg aria-hidden="true"><rect width="100%" height="100%" fill="${swatch}" /></svg>
-    <p>
-      ${renderName(paint.paintColor ?? paint.name, joinDetails(paint.paintSurface, paint.paintSheen))}
-      ${product && html`<small>${product}</small>`}
-    </p>
+    <p>${renderName(paint.paintColor ?? paint.name, finish, paint.paintBrand, paint.paintCode)}</p>
   </li>`;
 }
 
 function renderProductName(product: ReportProduct, { t, format }: ReportContext): HtmlContent {
   const { name, quantity, unit, brand, modelNumber, serialNumber, recallStatus } = product;
-  const details = joinDetails(
-    brand,
-    modelNumber && t('report.model', { modelNumber }),
-    serialNumber && t('report.serial', { serialNumber }),
-    quantity && quantity !== 1 ? format.quantity({ quantity, unit: unit ?? '' }) : null,
-  );
   return [
-    renderName(name, details),
+    renderName(
+      name,
+      joinDetails(brand, modelNumber && t('report.model', { modelNumber })),
+      serialNumber && t('report.serial', { serialNumber }),
+      quantity && quantity !== 1 ? format.quantity({ quantity, unit: unit ?? '' }) : null,
+    ),
     recallStatus !== 'none' && html`<em>${t(`report.recall.${recallStatus}`)}</em>`,
   ];
 }
