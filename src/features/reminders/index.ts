@@ -4,8 +4,8 @@ import { RemindersScreen } from './screens/RemindersScreen';
 export { AroundTheHouseSection } from './components/AroundTheHouseSection';
 export { ReminderBanners } from './components/ReminderBanners';
 export { ReminderNotifications } from './components/ReminderNotifications';
-export { getDueDate, isDue, sortByDueDate, sortNewestFirst } from './domain/dueDates';
-export { listOwnedProducts, type OwnedProduct } from './domain/ownedProducts';
+export { getDueDate, sortNewestFirst } from './domain/dueDates';
+export { isRecordEntry, listOwnedProducts, type OwnedProduct } from './domain/ownedProducts';
 export { default as remindersStrings } from './locales/en.json';
 
 export const remindersRoutes = {

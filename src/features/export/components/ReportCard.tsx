@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { Button, CardList, SwitchRow, Text } from '@/shared/ui';
 
 import { useReportExport } from '../hooks/useReportExport';
-import { ReportIllustration } from './ReportIllustration';
 
 export function ReportCard(): ReactNode {
   const { t } = useTranslation('export', { keyPrefix: 'report' });
@@ -14,7 +13,6 @@ export function ReportCard(): ReactNode {
   return (
     <CardList>
       <View className="gap-1 p-3.5">
-        <ReportIllustration />
         <Text variant="heading" role="heading">
           {t('title')}
         </Text>

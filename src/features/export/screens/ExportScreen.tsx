@@ -6,6 +6,7 @@ import { Screen, ScrollBody, StackHeader } from '@/shared/ui';
 import { ArchiveCard } from '../components/ArchiveCard';
 import { CalendarSection } from '../components/CalendarSection';
 import { ReportCard } from '../components/ReportCard';
+import { ReportIllustration } from '../components/ReportIllustration';
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation('export');
@@ -13,6 +14,7 @@ export function ExportScreen(): ReactNode {
     <Screen>
       <StackHeader title={t('title')} />
       <ScrollBody>
+        <ReportIllustration />
         <ReportCard />
         <ArchiveCard />
         <CalendarSection />

@@ -47,7 +47,7 @@ function WarrantyBanner(): ReactNode {
     <Banner
       tone="info"
       icon={ShieldCheck}
-      title={t('notice', { name: product.row.name, count: daysLeft })}
+      title={t('notice', { name: product.name, count: daysLeft })}
       message={t('advice')}
       onPress={() => openProduct(product)}
       onDismiss={() => dismiss(notice.id)}

@@ -16,7 +16,6 @@ import type { ReminderValues } from '../application/buildReminderChanges';
 import { useReminderForm } from '../hooks/useReminderForm';
 
 const INTERVAL_PRESETS = [
-  { key: 'week', intervalDays: 7 },
   { key: 'month', intervalDays: 30 },
   { key: 'quarter', intervalDays: 90 },
   { key: 'halfYear', intervalDays: 180 },

@@ -16,7 +16,7 @@ export function WarrantyEndRow({ warranty }: { warranty: Warranty }): ReactNode 
     <ListRow
       icon={ShieldCheck}
       tone="info"
-      title={warranty.product.row.name}
+      title={warranty.product.name}
       subtitle={t('endsOn', { date: format.date(warranty.endDate) })}
       trailing={<Badge tone="warning" label={t('daysLeft', { count: warranty.daysLeft })} />}
       onPress={() => openProduct(warranty.product)}

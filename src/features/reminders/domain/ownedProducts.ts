@@ -1,8 +1,11 @@
 import type { Item, RecordEntry } from '@/shared/domain/entities';
 import type { HomeReader } from '@/shared/domain/homeReader';
 
-export type OwnedProduct =
-  { entity: 'recordEntry'; row: RecordEntry } | { entity: 'item'; row: Item };
+export type OwnedProduct = RecordEntry | Item;
+
+export function isRecordEntry(product: OwnedProduct): product is RecordEntry {
+  return 'kind' in product;
+}
 
 /**
  * Lists the purchases and paints in Records, then the delivered or installed items that Records
@@ -18,8 +21,5 @@ export function listOwnedProducts(reader: HomeReader): OwnedProduct[] {
     .flatMap(project => reader.listRowsBy('item', 'projectId', project.id))
     .filter(item => item.status === 'delivered' || item.status === 'installed')
     .filter(item => !sourceIds.has(item.id));
-  return [
-    ...entries.map(row => ({ entity: 'recordEntry' as const, row })),
-    ...items.map(row => ({ entity: 'item' as const, row })),
-  ];
+  return [...entries, ...items];
 }

@@ -26,7 +26,7 @@ export function listActiveWarranties(
 ): Warranty[] {
   return products
     .flatMap(product => {
-      const endDate = product.row.warrantyUntil;
+      const endDate = product.warrantyUntil;
       return endDate && endDate >= today
         ? { product, endDate, daysLeft: countDaysBetween(today, endDate) }
         : [];
@@ -42,7 +42,7 @@ export function isEndingSoon(warranty: Warranty): boolean {
 export function listWarrantyNotices(warranty: Warranty): WarrantyNotice[] {
   return NOTICE_DAY_COUNTS.map(dayCount => {
     const date = addDays(warranty.endDate, -dayCount);
-    return { id: `warranty:${warranty.product.row.id}:${date}`, date, warranty };
+    return { id: `warranty:${warranty.product.id}:${date}`, date, warranty };
   });
 }
 

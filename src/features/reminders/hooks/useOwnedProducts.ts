@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useToday } from '@/shared/ports';
 import { useHomeReader, useRows } from '@/shared/sync';
@@ -17,8 +18,14 @@ function useOwnedProducts(): OwnedProduct[] {
   return products;
 }
 
+function selectWithWarranty(products: OwnedProduct[]): OwnedProduct[] {
+  return products.filter(product => product.warrantyUntil);
+}
+
+/** Returns the same list after an unrelated edit, which then reschedules no notification. */
 export function useActiveWarranties(): Warranty[] {
-  const products = useOwnedProducts();
+  const selectStableProducts = useShallow(selectWithWarranty);
+  const products = selectStableProducts(useOwnedProducts());
   const today = useToday();
   return useMemo(() => listActiveWarranties(products, today), [products, today]);
 }
@@ -27,7 +34,7 @@ export function useSuggestions(): Suggestion[] {
   const products = useOwnedProducts();
   const reminders = useRows('reminder');
   return useMemo(() => {
-    const productNames = products.filter(({ row }) => !row.paintColor).map(({ row }) => row.name);
+    const productNames = products.filter(({ paintColor }) => !paintColor).map(({ name }) => name);
     return listSuggestions(productNames, reminders);
   }, [products, reminders]);
 }

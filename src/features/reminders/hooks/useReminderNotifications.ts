@@ -7,6 +7,7 @@ import { MAX_SCHEDULED_NOTIFICATIONS, useToday, type ScheduledNotification } fro
 import { useRows, type HomeDetails } from '@/shared/sync';
 
 import { getDueDate, listNotificationDates } from '../domain/dueDates';
+import { isRecordEntry } from '../domain/ownedProducts';
 import { listWarrantyNotices } from '../domain/warranties';
 import { useActiveWarranties } from './useOwnedProducts';
 
@@ -41,10 +42,10 @@ function useWarrantyNotifications({ id: homeId }: HomeDetails): ScheduledNotific
         .filter(notice => notice.date >= today)
         .map(({ id, date, warranty: { product, endDate } }) => ({
           id,
-          title: t('notice', { name: product.row.name, count: countDaysBetween(date, endDate) }),
+          title: t('notice', { name: product.name, count: countDaysBetween(date, endDate) }),
           body: t('advice'),
           link: buildAppLink(
-            `${product.entity === 'item' ? 'items' : 'records'}/${product.row.id}`,
+            `${isRecordEntry(product) ? 'records' : 'items'}/${product.id}`,
             homeId,
           ),
           triggerAt: getMorningTime(date),

@@ -74,7 +74,7 @@ export function RemindersScreen(): ReactNode {
           <Section title={t('group.warranties')}>
             <CardList>
               {warranties.map(warranty => (
-                <WarrantyEndRow key={warranty.product.row.id} warranty={warranty} />
+                <WarrantyEndRow key={warranty.product.id} warranty={warranty} />
               ))}
             </CardList>
           </Section>

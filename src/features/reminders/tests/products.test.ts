@@ -1,7 +1,7 @@
 import type { EntityRows } from '@/shared/domain/entities';
 
 import { buildRow, createHomeReader } from '../../../../dev/testing/rows';
-import { listOwnedProducts } from '../domain/ownedProducts';
+import { isRecordEntry, listOwnedProducts } from '../domain/ownedProducts';
 import { listSuggestions } from '../domain/suggestions';
 import { findCurrentNotice, listActiveWarranties, type Warranty } from '../domain/warranties';
 
@@ -12,7 +12,9 @@ describe('listOwnedProducts', () => {
   const completedProject = { ...project, completedAt: '2027-01-01T12:00:00Z' };
   const item = buildRow('item', { projectId: project.id, status: 'installed' });
   const listEntities = (rows: EntityRows): string[] =>
-    listOwnedProducts(createHomeReader(rows)).map(({ entity }) => entity);
+    listOwnedProducts(createHomeReader(rows)).map(product =>
+      isRecordEntry(product) ? 'recordEntry' : 'item',
+    );
 
   it('omits an item that has not arrived', () => {
     expect(listEntities({ project: [project], item: [{ ...item, status: 'shipped' }] })).toEqual(

@@ -8,6 +8,8 @@ import { findMatchedText } from '../domain/matchedText';
 import type { SearchVocabulary } from '../domain/searchFields';
 import { useResultAppearance, type ScreenResult } from '../hooks/useResultAppearance';
 
+const MAX_DETAIL_COUNT = 2;
+
 interface SearchResultRowProps {
   result: ScreenResult;
   words: readonly string[];
@@ -22,7 +24,7 @@ export function SearchResultRow({ result, words, vocabulary }: SearchResultRowPr
       icon={icon}
       leading={swatch ? <PaintSwatch color={swatch} /> : undefined}
       title={title}
-      subtitle={[matchedText, ...details].filter(Boolean).join(' · ')}
+      subtitle={[matchedText, ...details].filter(Boolean).slice(0, MAX_DETAIL_COUNT).join(' · ')}
       onPress={() => {
         Keyboard.dismiss();
         open();

@@ -4,9 +4,9 @@ import type { FileKind, Item, RecordEntry, Row } from '@/shared/domain/entities'
 export const SEARCH_ENTITIES = [
   'project',
   'room',
+  'professional',
   'recordEntry',
   'item',
-  'professional',
   'fileDoc',
   'note',
   'task',

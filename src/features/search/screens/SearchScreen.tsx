@@ -28,6 +28,7 @@ export function SearchScreen(): ReactNode {
       )}
       {results.length > 0 ? (
         <GroupedList
+          // Remounting returns the list to its top.
           key={`${filter} ${query}`}
           entries={results}
           getKey={result => result.row.id}

@@ -1,11 +1,16 @@
-import { listOwnedProducts, sortNewestFirst, type OwnedProduct } from '@/features/reminders';
+import {
+  isRecordEntry,
+  listOwnedProducts,
+  sortNewestFirst,
+  type OwnedProduct,
+} from '@/features/reminders';
 import { toCalendarDate, type CalendarDate } from '@/shared/domain/calendarDate';
 import { sumBy } from '@/shared/domain/decimal';
-import type { Item, Professional, RecordEntry, Room } from '@/shared/domain/entities';
+import type { Professional, RecordEntry, Room } from '@/shared/domain/entities';
 import type { HomeReader } from '@/shared/domain/homeReader';
 import type { Milliunits } from '@/shared/domain/money';
 
-export type ReportProduct = (Item | RecordEntry) & {
+export type ReportProduct = OwnedProduct & {
   date: CalendarDate | null;
   price: Milliunits | null;
 };
@@ -40,8 +45,8 @@ function sortByName<Named extends { name: string }>(rows: readonly Named[]): Nam
 }
 
 /** An item without a room takes its project's only room, as it will in Records. */
-function toReportProduct(reader: HomeReader, { entity, row }: OwnedProduct): ReportProduct {
-  if (entity === 'recordEntry') return row;
+function toReportProduct(reader: HomeReader, row: OwnedProduct): ReportProduct {
+  if (isRecordEntry(row)) return row;
   const [firstRoomId, ...otherRoomIds] = reader.getRow('project', row.projectId)?.roomIds ?? [];
   const roomId = row.roomId ?? (otherRoomIds.length === 0 ? firstRoomId : undefined) ?? null;
   return { ...row, roomId, date: row.orderDate, price: row.actualCost };
@@ -66,7 +71,7 @@ export function listReportRooms(reader: HomeReader): ReportRoom[] {
 }
 
 function isPaintEntry(product: ReportProduct): boolean {
-  return 'kind' in product && product.kind === 'paint';
+  return isRecordEntry(product) && product.kind === 'paint';
 }
 
 /** Lists the projects that are under way or were completed, newest first. */
