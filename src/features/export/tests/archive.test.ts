@@ -51,7 +51,7 @@ const LARGE_CONTENT = Uint8Array.from({ length: SLICE_BYTES * 2.5 }, (_, index) 
 
 it('holds each row without its sync fields', async () => {
   const task = buildRow('task', { title: 'Crème 🔨' });
-  const { revision, timestamps, deletedAt, ...expected } = task;
+  const expected = { ...task, revision: undefined, timestamps: undefined, deletedAt: undefined };
   const { entries } = await writeTestArchive({ task: [task] });
   expect(JSON.parse(strFromU8(entries['data/task.json']!))).toEqual([expected]);
 });
