@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
     user: { home: 'empty', plan: 'free' },
     async open({ page }) {
       await openMembers(page);
-      await page.getByRole('button', { name: /plans/i }).waitFor();
+      await page.getByRole('button', { name: 'See Newel Plus' }).waitFor();
     },
   },
   {
