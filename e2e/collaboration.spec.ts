@@ -13,6 +13,7 @@ import {
   sendProposal,
   type TestMember,
 } from './support/collaboration';
+import { addDocument, RECEIPT_PDF } from './support/files';
 import { createEmail, expect, test, type TestUser } from './support/fixtures';
 import { createUserWithProject, TODAY } from './support/smallProject';
 
@@ -181,6 +182,32 @@ test('a contractor removed from one of two projects keeps nothing of it', async 
     .not.toMatch(new RegExp(`${kitchenId}|Kitchen remodel|Flooring`));
   await portal.getByRole('button', { name: 'Back' }).click();
   await expect(portal.getByRole('button', { name: /^Guest bath/ })).toBeVisible();
+});
+
+test('a contractor uploads a file and completes the to-do assigned to them', async ({
+  page,
+  device,
+}) => {
+  const owner = await createUserWithProject({});
+  const projectId = owner.getId('project');
+  const contractor = await createMember(owner, projectId);
+  const task = { projectId, title: 'Level the subfloor', assigneeId: contractor.userId };
+  await owner.home.commit([createRow('task', owner.getId('task'), task)]);
+  await device.launch(contractor, SETTINGS);
+  await openProject(page);
+
+  await page.getByRole('tab', { name: 'To-dos' }).click();
+  await page.getByRole('checkbox', { name: /Level the subfloor/ }).click();
+  await page.getByRole('tab', { name: 'Files' }).click();
+  await addDocument(device, RECEIPT_PDF);
+
+  await expect(async () => {
+    const rows = await owner.home.pullRows();
+    expect(rows.listRows('task')).toMatchObject([{ done: true }]);
+    expect(rows.listRows('fileDoc')).toMatchObject([
+      { uploaderId: contractor.userId, storageKey: expect.any(String) },
+    ]);
+  }).toPass();
 });
 
 test('an owner who deletes their account can transfer the home first', async ({ page, device }) => {

@@ -41,6 +41,7 @@ export function MemberRow({ member, home }: { member: Member; home: HomeDetails 
   const sheet = useDisclosure();
 
   const name = getMemberName(member);
+  const roleText = [t(`roles.${member.role}`), project?.name].filter(Boolean).join(' · ');
   const isExpired = isInvitationExpired(member, clock.now());
   const expiryText =
     member.expiresAt &&
@@ -56,11 +57,9 @@ export function MemberRow({ member, home }: { member: Member; home: HomeDetails 
     <>
       <ListRow
         {...(member.status === 'invited' ? { icon: Mail } : ROLE_APPEARANCES[member.role])}
-        title={member.userId === user.id ? t('list.self', { name }) : name}
-        subtitle={[t(`roles.${member.role}`), project?.name, expiryText]
-          .filter(Boolean)
-          .join(' · ')}
-        trailing={isExpired && <Badge tone="warning" label={t('list.expired')} />}
+        title={member.userId === user.id ? t('name.self') : name}
+        subtitle={expiryText ? `${roleText}\n${expiryText}` : roleText}
+        trailing={isExpired ? <Badge tone="warning" label={t('list.expired')} /> : undefined}
         onPress={actions.length > 0 ? sheet.open : undefined}
       />
       {sheet.isOpen && (

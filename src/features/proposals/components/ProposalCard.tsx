@@ -34,11 +34,17 @@ export function ProposalCard({ proposal, projectName }: ProposalCardProps): Reac
               {[projectName, review.subtitle].filter(Boolean).join(' · ')}
             </Text>
           </View>
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text
+            variant="secondary"
+            color={review.proposedSchedule ? 'foreground' : 'warning'}
+            className="flex-1"
+          >
+            {review.effectText}
+          </Text>
           <Icon icon={ChevronRight} size={18} />
         </View>
-        <Text variant="secondary" color={review.proposedSchedule ? 'foreground' : 'warning'}>
-          {review.effectText}
-        </Text>
       </Pressable>
       <View className="gap-2 px-3.5 pb-3.5">
         <DecisionButtons review={review} />

@@ -83,7 +83,7 @@ describe('the proposal form', () => {
     await renderForm();
     await pickDate(/^New start/, '2027-01-18');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Send proposal' }));
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send proposal' })));
 
     expect(
       await screen.findByText(/isn’t over yet. The earliest start is Jan 20/),
@@ -94,9 +94,9 @@ describe('the proposal form', () => {
     const { device } = await renderForm();
     await act(async () => device.services.connectivity.setOnline(false));
     await pickDate(/^New start/, '2027-01-25');
-    fireEvent.changeText(screen.getByLabelText('Reason'), 'Crew is on another job');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Reason'), 'Crew is busy'));
 
-    fireEvent.press(screen.getByRole('button', { name: 'Send proposal' }));
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Send proposal' })));
 
     await screen.findByText(/^Proposal saved/);
     expect(device.reader.listRows('dateProposal')).toMatchObject([
