@@ -12,7 +12,7 @@ import { PinchZoom } from './PinchZoom';
 
 const BACKDROP_BLUR_RADIUS = 40;
 
-/** Fits a whole image into its parent. The thumbnail stands in while the original is missing. */
+/** Fits an image into a parent that clips. The thumbnail stands in for a missing original. */
 export function ContentImage({ row, label }: { row: ContentRow; label: string }): ReactNode {
   const { t } = useTranslation(['files', 'common']);
   const describeFailure = useContentFailureText();
@@ -31,7 +31,7 @@ export function ContentImage({ row, label }: { row: ContentRow; label: string })
   }
   return (
     <>
-      <View className="absolute inset-0 opacity-50">
+      <View className="absolute -inset-20 opacity-50">
         <FillImage uri={thumbnailUri} blurRadius={BACKDROP_BLUR_RADIUS} />
       </View>
       <PinchZoom>

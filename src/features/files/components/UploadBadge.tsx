@@ -21,8 +21,9 @@ export function UploadBadge({ status }: { status: UploadStatus }): ReactNode {
       const percent = Math.round(status.progress * 100);
       return <Badge tone="info" icon={CloudUpload} label={t('upload.progress', { percent })} />;
     }
-    case 'refused':
     case 'rowRefused':
+      return <Badge tone="destructive" icon={CloudAlert} label={t('upload.notSaved')} />;
+    case 'refused':
       return <Badge tone="destructive" icon={CloudAlert} label={t('upload.refused')} />;
   }
 }

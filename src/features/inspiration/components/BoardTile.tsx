@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { RowSyncMarker } from '@/features/sync-status';
 import type { InspirationPin } from '@/shared/domain/entities';
 import { Text } from '@/shared/ui';
 
@@ -39,7 +40,10 @@ export function BoardTile({ board, pins }: BoardWithPins): ReactNode {
         <Text variant="bodyStrong" numberOfLines={2}>
           {board.name}
         </Text>
-        <Text variant="secondary">{t('pinCount', { count: pins.length })}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="secondary">{t('pinCount', { count: pins.length })}</Text>
+          <RowSyncMarker rowId={board.id} />
+        </View>
       </View>
     </Pressable>
   );

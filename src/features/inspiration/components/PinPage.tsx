@@ -16,7 +16,7 @@ export function PinPage({ pin }: { pin: InspirationPin }): ReactNode {
   if (pin.kind === 'photo') return <ContentImage row={pin} label={label} />;
 
   const placeholder = (
-    <View className="absolute inset-0 items-center justify-center gap-3 bg-info-fill p-gutter">
+    <View className="absolute inset-0 items-center justify-center gap-3 bg-muted p-gutter">
       <Icon icon={Globe} color="info" size={72} strokeWidth={1} />
       <Text color="info" className="text-center">
         {t('page.noImage')}
