@@ -2,7 +2,6 @@ import { RenewSessionScreen } from './screens/RenewSessionScreen';
 import { SignInCodeScreen } from './screens/SignInCodeScreen';
 import { SignInScreen } from './screens/SignInScreen';
 
-export { FormError } from './components/FormError';
 export { PasskeyOffer } from './components/PasskeyOffer';
 export { PasskeysSection } from './components/PasskeysSection';
 export { parseEmail } from './domain/credentials';

@@ -8,5 +8,5 @@ export { useCurrencyChoices, useUnitChoices } from './hooks/useHomeChoices';
 export { default as homesStrings } from './locales/en.json';
 
 export const homesRoutes = {
-  CreateHome: { screen: CreateHomeScreen, options: { presentation: 'modal' } },
+  CreateHome: { screen: CreateHomeScreen, options: { animation: 'slide_from_bottom' } },
 } as const;

@@ -15,6 +15,7 @@ export interface HomeFormat {
 }
 
 export interface NumberFormatters {
+  decimalSeparator: '.' | ',';
   /** "1,250.5", with at most `maxDecimalCount` decimals (default 2). */
   number: (value: number, maxDecimalCount?: number) => string;
   /** "$14,200" for a whole amount, and otherwise with the currency's decimals: "$99.90". */
@@ -47,6 +48,7 @@ export function createNumberFormatters(
     getNumberFormat(maxDecimalCount).format(value);
 
   return {
+    decimalSeparator: formatNumber(0.5).includes(',') ? ',' : '.',
     number: formatNumber,
     money: amount => {
       // Adding zero turns -0 into 0, which would otherwise print with a minus sign.

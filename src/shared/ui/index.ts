@@ -1,6 +1,7 @@
 export { Banner } from './feedback/Banner';
 export { EmptyState } from './feedback/EmptyState';
 export { ErrorState } from './feedback/ErrorState';
+export { FormError } from './feedback/FormError';
 export { Illustration } from './feedback/Illustration';
 export { LoadingState } from './feedback/LoadingState';
 export { ToastHost } from './feedback/ToastHost';
@@ -66,6 +67,7 @@ export { NameSheet } from './sheets/NameSheet';
 export { OptionSheet } from './sheets/OptionSheet';
 export { Sheet } from './sheets/Sheet';
 export { useDisclosure, type Disclosure } from './sheets/useDisclosure';
+export { useSheetDismissal } from './sheets/useSheetDismissal';
 export { ValueSheet } from './sheets/ValueSheet';
 export { useThemeColors, type ColorName } from './theme/colors';
 export {

@@ -2,10 +2,9 @@ import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { Text, type FieldProps } from '@/shared/ui';
+import { FormError, Text, type FieldProps } from '@/shared/ui';
 
 import { CODE_LENGTH } from '../domain/credentials';
-import { FormError } from './FormError';
 
 const DIGIT_INDEXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);
 
@@ -41,7 +40,8 @@ export function CodeField({ label, value, onChange, error }: FieldProps<string>)
           autoComplete="one-time-code"
           selectionColor="transparent"
           underlineColorAndroid="transparent"
-          className="absolute inset-0 text-transparent web:outline-none"
+          // Android may draw transparent text, and iOS sends no touches below 1% opacity.
+          className="absolute inset-0 text-transparent opacity-[0.02] web:outline-none"
         />
       </View>
       <FormError message={error} />

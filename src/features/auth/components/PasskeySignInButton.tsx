@@ -2,10 +2,9 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/shared/ui';
+import { Button, FormError } from '@/shared/ui';
 
 import { usePasskeySignIn } from '../hooks/usePasskeySignIn';
-import { FormError } from './FormError';
 
 export function PasskeySignInButton({ onSignedIn }: { onSignedIn?: () => void }): ReactNode {
   const { t } = useTranslation('auth');

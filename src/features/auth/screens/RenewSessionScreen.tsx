@@ -3,10 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSessionUser } from '@/shared/sync';
-import { Button, EmptyState, Footer, Screen, ScrollBody, StackHeader } from '@/shared/ui';
+import {
+  Button,
+  EmptyState,
+  Footer,
+  FormError,
+  Screen,
+  ScrollBody,
+  StackHeader,
+} from '@/shared/ui';
 
 import { CodeStep } from '../components/CodeStep';
-import { FormError } from '../components/FormError';
 import { MailIllustration } from '../components/MailIllustration';
 import { OfflineNotice } from '../components/OfflineNotice';
 import { PasskeySignInButton } from '../components/PasskeySignInButton';

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FormError } from '@/features/auth';
 import {
   Button,
   EmptyState,
   Footer,
+  FormError,
   Screen,
   ScrollBody,
   Section,

@@ -2,12 +2,12 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormError } from '@/features/auth';
 import { useIsOnline } from '@/shared/sync';
 import {
   Button,
   CardList,
   Footer,
+  FormError,
   ScrollBody,
   SegmentedControl,
   SelectField,

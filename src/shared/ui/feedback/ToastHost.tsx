@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '../layout/useKeyboardHeight';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { hideToast, useToastStore, type Toast } from './toastStore';
@@ -39,10 +40,10 @@ export function ToastView({ toast: { message, isError, action } }: { toast: Toas
   );
 }
 
-/** Shows the current toast above the tab bar or a screen's footer, and hides it after a delay. */
+/** Shows the current toast above the keyboard, tab bar or footer, and hides it after a delay. */
 export function ToastHost(): ReactNode {
   const toast = useToastStore(state => state.toast);
-  const insets = useSafeAreaInsets();
+  const bottom = useSafeAreaInsets().bottom + useKeyboardHeight() + TAB_BAR_CLEARANCE;
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -56,7 +57,7 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   return (
-    <View className="absolute inset-x-gutter" style={{ bottom: insets.bottom + TAB_BAR_CLEARANCE }}>
+    <View className="absolute inset-x-gutter" style={{ bottom }}>
       <ToastView toast={toast} />
     </View>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { parseDecimal, roundTo } from '@/shared/domain/decimal';
+import { useFormatters } from '@/shared/i18n/useFormatters';
 
 import type { FieldProps } from './FieldFrame';
 import { TextField, type TextFieldProps } from './TextField';
@@ -17,10 +18,12 @@ export function NumberField({
   decimalCount = 2,
   ...fieldProps
 }: NumberFieldProps): ReactNode {
+  const { decimalSeparator } = useFormatters();
   const [typedText, setTypedText] = useState('');
   const shownValue = value === null ? null : roundTo(value, decimalCount);
+  const valueText = String(shownValue ?? '').replace('.', decimalSeparator);
   // The typed text is kept while it still means `value`, so that "1." and "1,50" survive a render.
-  const text = parseDecimal(typedText) === shownValue ? typedText : String(shownValue ?? '');
+  const text = parseDecimal(typedText) === shownValue ? typedText : valueText;
   const pattern = decimalCount > 0 ? new RegExp(`^\\d*([.,]\\d{0,${decimalCount}})?$`) : /^\d*$/;
 
   const changeText = (nextText: string): void => {

@@ -8,7 +8,7 @@ import { MAX_TEXT_SCALE } from '../layout/useTextMinWidth';
 import { Text } from '../primitives/Text';
 import { useThemeColors } from '../theme/colors';
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { useNextInput } from './focusOrder';
+import { useInputGroup } from './inputGroup';
 
 export interface TextFieldProps
   extends FieldProps<string>, Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText'> {
@@ -31,15 +31,9 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const colors = useThemeColors();
   const input = useRef<TextInput>(null);
-  const getNextInput = useNextInput(input);
+  const focusNextInput = useInputGroup(input);
   const [isFocused, setIsFocused] = useState(false);
   const { multiline: isMultiline } = inputProps;
-
-  const focusNextInput = (): void => {
-    const nextInput = getNextInput();
-    if (nextInput) nextInput.focus();
-    else input.current?.blur();
-  };
 
   return (
     <FieldFrame

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '../primitives/FloatingButton';
 import { useThemeColors } from '../theme/colors';
+import { FormScrollView } from './FormScrollView';
 import { useBottomInset } from './useBottomInset';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -22,11 +23,9 @@ export function ScrollBody({
   const refresh = usePullToRefresh(onRefresh);
   const paddingBottom = useBottomInset() + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 24);
   return (
-    <ScrollView
+    <FormScrollView
       tabIndex={0}
       className="flex-1"
-      contentContainerClassName="grow"
-      keyboardShouldPersistTaps="handled"
       refreshControl={
         onRefresh && <RefreshControl {...refresh} tintColor={colors['muted-foreground']} />
       }
@@ -34,6 +33,6 @@ export function ScrollBody({
       <View className="grow gap-3 px-gutter pt-3" style={{ paddingBottom }}>
         {children}
       </View>
-    </ScrollView>
+    </FormScrollView>
   );
 }

@@ -2,9 +2,12 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Returns the height of the home bar, or 0 where the tab bar already keeps content clear of it. */
+import { useKeyboardHeight } from './useKeyboardHeight';
+
+/** Returns the height of the home bar, or 0 where the tab bar or the keyboard covers it. */
 export function useBottomInset(): number {
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const insets = useSafeAreaInsets();
-  return hasTabBar ? 0 : insets.bottom;
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  return hasTabBar || isKeyboardOpen ? 0 : insets.bottom;
 }

@@ -11,7 +11,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, caption, action }: SectionHeaderProps): ReactNode {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-2 pt-1">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pb-2 pt-1">
       <Text variant="overline" role="heading" className="max-w-full">
         {title}
       </Text>
@@ -21,7 +21,7 @@ export function SectionHeader({ title, caption, action }: SectionHeaderProps): R
           role="button"
           aria-label={action.accessibilityLabel ?? action.label}
           onPress={() => action.onPress()}
-          className="-my-3.5 min-h-11 min-w-11 items-end justify-center active:opacity-50"
+          className="-my-3.5 min-w-11 max-w-full items-end py-3.5 active:opacity-50"
         >
           <Text variant="secondaryStrong" color="primary">
             {action.label}

@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { CardList } from '../lists/CardList';
 import { ListRow } from '../lists/ListRow';
 import type { IconComponent } from '../primitives/Icon';
 import type { Tone } from '../theme/tones';
 import { Sheet } from './Sheet';
+import { useSheetDismissal } from './useSheetDismissal';
 
 export interface MenuAction {
   label: string;
@@ -24,23 +24,15 @@ interface ActionSheetProps {
 
 /** Calls `onClose`, then the chosen action. */
 export function ActionSheet({ title, message, actions, onClose }: ActionSheetProps): ReactNode {
-  const [chosenAction, setChosenAction] = useState<MenuAction | null>(null);
-
-  const runAction = (action: MenuAction | null): void => {
-    onClose();
-    action?.onPress();
-  };
-  // iOS cannot present a picker, a share sheet or another modal until this one is dismissed.
-  const chooseAction = Platform.OS === 'ios' ? setChosenAction : runAction;
+  const { sheetProps, runAfterDismissal } = useSheetDismissal();
+  const chooseAction = (action: MenuAction): void =>
+    runAfterDismissal(() => {
+      onClose();
+      action.onPress();
+    });
 
   return (
-    <Sheet
-      title={title}
-      message={message}
-      onClose={onClose}
-      visible={!chosenAction}
-      onDismiss={chosenAction ? () => runAction(chosenAction) : undefined}
-    >
+    <Sheet title={title} message={message} onClose={onClose} {...sheetProps}>
       <CardList>
         {actions.map((action, index) => (
           <ListRow

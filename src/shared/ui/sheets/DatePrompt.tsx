@@ -9,6 +9,7 @@ import { useServices, useToday } from '@/shared/ports';
 import { CardList } from '../lists/CardList';
 import { ListRow } from '../lists/ListRow';
 import { Sheet } from './Sheet';
+import { useSheetDismissal } from './useSheetDismissal';
 
 export interface DatePromptProps {
   title: string;
@@ -32,32 +33,34 @@ export function DatePrompt({
   const { DatePicker } = useServices().views;
   const today = useToday();
   const [isChanging, setIsChanging] = useState(false);
+  const { sheetProps, runAfterDismissal } = useSheetDismissal();
 
-  const picker = (
-    <DatePicker
-      title={title}
-      value={value ?? getLaterDate(today, minimumDate ?? today)}
-      minimumDate={minimumDate}
-      onChange={date => {
-        onClose();
-        onChange(date);
-      }}
-      onClose={onClose}
-    />
-  );
-  if (!value || !onClear) return picker;
+  if (!value || !onClear || isChanging) {
+    return (
+      <DatePicker
+        title={title}
+        value={value ?? getLaterDate(today, minimumDate ?? today)}
+        minimumDate={minimumDate}
+        onChange={date => {
+          onClose();
+          onChange(date);
+        }}
+        onClose={onClose}
+      />
+    );
+  }
 
+  const openPicker = (): void => runAfterDismissal(() => setIsChanging(true));
   const clearDate = (): void => {
     onClose();
     onClear();
   };
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} {...sheetProps}>
       <CardList>
-        <ListRow icon={Calendar} title={t('changeDate')} onPress={() => setIsChanging(true)} />
+        <ListRow icon={Calendar} title={t('changeDate')} onPress={openPicker} />
         <ListRow icon={CalendarX} title={t('removeDate')} onPress={clearDate} />
       </CardList>
-      {isChanging && picker}
     </Sheet>
   );
 }

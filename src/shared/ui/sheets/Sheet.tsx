@@ -1,20 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  View,
-  type ModalProps,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, View, type ModalProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastView } from '../feedback/ToastHost';
 import { useToastStore } from '../feedback/toastStore';
-import { FocusOrderProvider } from '../fields/focusOrder';
+import { FormScrollView } from '../layout/FormScrollView';
 import { useDiscardConfirmation } from '../layout/useDiscardGuard';
+import { useKeyboardHeight } from '../layout/useKeyboardHeight';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { SlideIn } from './SlideIn';
@@ -42,6 +36,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const bottomInset = useKeyboardHeight() > 0 ? 0 : insets.bottom;
   const confirmDiscard = useDiscardConfirmation();
   // A modal covers the app's own toast, so a failed save is repeated here.
   const errorToast = useToastStore(({ toast }) => (toast?.isError ? toast : null));
@@ -71,7 +66,7 @@ export function Sheet({
           <SlideIn>
             <View
               className="shrink rounded-t-sheet bg-background"
-              style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+              style={{ paddingBottom: Math.max(bottomInset, 12) }}
             >
               <View className="flex-row items-center gap-2 pb-1 pl-gutter pr-2.5 pt-3">
                 <Text variant="heading" role="heading" numberOfLines={2} className="flex-1">
@@ -79,13 +74,12 @@ export function Sheet({
                 </Text>
                 <IconButton icon={X} label={t('close')} onPress={requestClose} />
               </View>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-3 px-gutter pb-3"
-              >
-                {message ? <Text color="muted-foreground">{message}</Text> : null}
-                <FocusOrderProvider>{children}</FocusOrderProvider>
-              </ScrollView>
+              <FormScrollView>
+                <View className="gap-3 px-gutter pb-3">
+                  {message ? <Text color="muted-foreground">{message}</Text> : null}
+                  {children}
+                </View>
+              </FormScrollView>
               <View className="gap-2 px-gutter">
                 {errorToast && <ToastView toast={errorToast} />}
                 {footer}

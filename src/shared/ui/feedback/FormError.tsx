@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Text } from '@/shared/ui';
+import { Text } from '../primitives/Text';
 
 /** An error that belongs to no single field. Renders nothing without a `message`. */
 export function FormError({ message }: { message: string | undefined }): ReactNode {
