@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { signInRoutes } from '@/features/auth';
-import { useIsSignedIn, useIsSignedOut } from '@/shared/sync';
+import { FocusScope, useIsSignedIn, useIsSignedOut } from '@/shared/sync';
 
 import { featureRoutes } from './featureRoutes';
 import { MainScreen } from './MainScreen';
@@ -11,6 +11,10 @@ import { RootLayout } from './RootLayout';
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   layout: ({ children }) => <RootLayout>{children}</RootLayout>,
+  // `freezeOnBlur` cannot do this: it leaves the screen directly below the top one rendering.
+  screenLayout: ({ navigation, children }) => (
+    <FocusScope value={navigation}>{children}</FocusScope>
+  ),
   groups: {
     SignedIn: {
       if: useIsSignedIn,

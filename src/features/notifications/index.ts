@@ -5,5 +5,8 @@ export { buildAppLink, getMorningTime } from './domain/notificationFields';
 export { useHomeNotifications } from './hooks/useHomeNotifications';
 export { useMutedCategories } from './hooks/useMutedCategories';
 export { useNotificationPermission } from './hooks/useNotificationPermission';
-export { useScheduledNotifications } from './hooks/useScheduledNotifications';
+export {
+  useScheduledNotifications,
+  type NotificationSource,
+} from './hooks/useScheduledNotifications';
 export { default as notificationsStrings } from './locales/en.json';

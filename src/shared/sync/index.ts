@@ -1,7 +1,7 @@
 export { DataProvider } from './DataProvider';
 export type { SyncEngine } from './engine/syncEngine';
 export type { SyncEvents } from './engine/syncEvents';
-export { HomeScope, useSyncEngine } from './hooks/runtimeContext';
+export { FocusScope, HomeScope, useSyncEngine } from './hooks/runtimeContext';
 export { useCommit } from './hooks/useCommit';
 export type { Commit, CommitOptions } from './hooks/useCommit';
 export {

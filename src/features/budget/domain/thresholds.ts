@@ -3,7 +3,7 @@ import type { HomeReader } from '@/shared/domain/homeReader';
 import { deriveId } from '@/shared/domain/ids';
 import { getCurrencyDecimals, toMilliunits, type Milliunits } from '@/shared/domain/money';
 
-import { computeProjectCosts } from './projectCosts';
+import { sumExpenses } from './balances';
 
 export const MAX_CONTINGENCY_PCT = 30;
 
@@ -48,7 +48,7 @@ export function listOverspends(
   currency: string,
 ): Overspend[] {
   if (project.budgetTotal === 0) return [];
-  const { spent } = computeProjectCosts(reader, project.id);
+  const spent = sumExpenses(reader.listRowsBy('expense', 'projectId', project.id));
   return listExceededThresholds(project, currency, spent).map(threshold => ({
     ...threshold,
     alertId: deriveId('budgetAlert', project.id, threshold.amount),

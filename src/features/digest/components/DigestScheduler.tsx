@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 
 import { buildAppLink, getMorningTime, useScheduledNotifications } from '@/features/notifications';
 import { useToday } from '@/shared/ports';
@@ -14,7 +14,7 @@ function HomeDigestScheduler({ homeId }: { homeId: string }): null {
   const reader = useHomeReader();
   const today = useToday();
   const describeDigest = useDigestText();
-  const notifications = useMemo(
+  const listNotifications = useCallback(
     () =>
       listDigests(reader, today, SCHEDULED_DAY_COUNT).map(digest => ({
         id: `digest:${homeId}:${digest.date}`,
@@ -24,7 +24,7 @@ function HomeDigestScheduler({ homeId }: { homeId: string }): null {
       })),
     [describeDigest, homeId, reader, today],
   );
-  useScheduledNotifications('digest', notifications);
+  useScheduledNotifications('digest', listNotifications);
   return null;
 }
 

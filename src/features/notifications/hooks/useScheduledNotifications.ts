@@ -7,30 +7,32 @@ import type { NotificationCategory } from '../domain/categories';
 import { useMutedCategories } from './useMutedCategories';
 import { useNotificationPermission } from './useNotificationPermission';
 
-/** A burst of edits rewrites the system's schedule once. */
+/** A burst of edits computes and rewrites the system's schedule once. */
 const WRITE_DELAY_MS = 500;
+
+export type NotificationSource = () => readonly ScheduledNotification[];
 
 interface Contribution {
   category: NotificationCategory;
-  notifications: readonly ScheduledNotification[];
+  listNotifications: NotificationSource;
 }
 
 const useContributions = create<Record<string, Contribution | undefined>>(() => ({}));
 
 /**
- * Keeps `notifications` scheduled while the component is mounted and `category` is switched on.
+ * Keeps the listed notifications scheduled while the component is mounted and `category` is switched on.
  * The port replaces every pending notification at once, so this is the only way to schedule one.
- * `notifications` must be memoized.
+ * `listNotifications` must be memoized. It is called after a delay, so that it slows no edit.
  */
 export function useScheduledNotifications(
   category: NotificationCategory,
-  notifications: readonly ScheduledNotification[],
+  listNotifications: NotificationSource,
 ): void {
   const contributorId = useId();
   useEffect(() => {
-    useContributions.setState({ [contributorId]: { category, notifications } });
+    useContributions.setState({ [contributorId]: { category, listNotifications } });
     return () => useContributions.setState({ [contributorId]: undefined });
-  }, [category, contributorId, notifications]);
+  }, [category, contributorId, listNotifications]);
 }
 
 /** Writes all contributions to the system, and asks for permission when there first are some. */
@@ -42,12 +44,12 @@ export function useScheduleWriter(): void {
 
   useEffect(() => {
     if (!mutedCategories || !permission) return undefined;
-    const scheduled = Object.values(contributions).flatMap(contribution =>
-      contribution && !mutedCategories.includes(contribution.category)
-        ? contribution.notifications
-        : [],
-    );
     const timer = setTimeout(() => {
+      const scheduled = Object.values(contributions).flatMap(contribution =>
+        contribution && !mutedCategories.includes(contribution.category)
+          ? contribution.listNotifications()
+          : [],
+      );
       if (permission === 'undetermined' && scheduled.length > 0) void requestPermission();
       notifications
         .replaceScheduled(permission === 'granted' ? scheduled : [])

@@ -21,8 +21,8 @@ import { useScheduledNotifications } from '../hooks/useScheduledNotifications';
 
 const SCHEDULE_TIMEOUT = { timeout: 3000 };
 const TEXT = { title: 'Title', body: 'Body' };
-const DIGESTS: ScheduledNotification[] = [{ ...TEXT, id: 'digest', triggerAt: 4e12 }];
-const REMINDERS: ScheduledNotification[] = [{ ...TEXT, id: 'reminder', triggerAt: 5e12 }];
+const listDigests = (): ScheduledNotification[] => [{ ...TEXT, id: 'digest', triggerAt: 4e12 }];
+const listReminders = (): ScheduledNotification[] => [{ ...TEXT, id: 'reminder', triggerAt: 5e12 }];
 
 function RoomNotifier(): null {
   useHomeNotifications('budget', (_home, reader) =>
@@ -32,8 +32,8 @@ function RoomNotifier(): null {
 }
 
 function Contributors(): null {
-  useScheduledNotifications('digest', DIGESTS);
-  useScheduledNotifications('reminders', REMINDERS);
+  useScheduledNotifications('digest', listDigests);
+  useScheduledNotifications('reminders', listReminders);
   return null;
 }
 

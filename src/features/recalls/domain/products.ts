@@ -33,15 +33,27 @@ function isRepresentedByEntry(reader: HomeReader, item: Item): boolean {
   return isSameModel(item, entry) || !project || !isProjectOpen(project);
 }
 
-/** Lists each appliance and identified product of the home once, by name. */
-export function listProducts(reader: HomeReader): Product[] {
-  const entries = reader.listRows('recordEntry').filter(canBeRecalled);
+function listMatchingProducts(
+  reader: HomeReader,
+  isMatch: (product: Product) => boolean,
+): Product[] {
+  const entries = reader.listRows('recordEntry').filter(isMatch);
   const items = reader
     .listRows('item')
-    .filter(item => canBeRecalled(item) && !isRepresentedByEntry(reader, item));
+    .filter(isMatch)
+    .filter(item => !isRepresentedByEntry(reader, item));
   return [...entries, ...items].sort((first, second) => first.name.localeCompare(second.name));
 }
 
+/** Lists each appliance and identified product of the home once, by name. */
+export function listProducts(reader: HomeReader): Product[] {
+  return listMatchingProducts(reader, canBeRecalled);
+}
+
 export function listRecalledProducts(reader: HomeReader): Product[] {
-  return listProducts(reader).filter(product => listOpenRecallNumbers(product).length > 0);
+  // This runs on every row after each edit, and the first test spares almost all of them the second.
+  return listMatchingProducts(
+    reader,
+    product => product.recallNumbers.length > 0 && listOpenRecallNumbers(product).length > 0,
+  );
 }

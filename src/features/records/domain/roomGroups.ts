@@ -1,6 +1,7 @@
 import { getLaterDate, type CalendarDate } from '@/shared/domain/calendarDate';
 import type { RecordEntry, Room } from '@/shared/domain/entities';
 import type { HomeReader } from '@/shared/domain/homeReader';
+import { memoize } from '@/shared/domain/memoize';
 
 export interface RoomGroup {
   /** Null for the entries that belong to no room. */
@@ -10,14 +11,17 @@ export interface RoomGroup {
 
 /** A professional without a room is listed in each room of their project. */
 function listEntryRooms(reader: HomeReader, entry: RecordEntry): Room[] {
-  const project = entry.projectId ? reader.getRow('project', entry.projectId) : undefined;
-  const fallbackIds = entry.kind === 'professional' && project ? project.roomIds : [];
-  const roomIds = entry.roomId ? [entry.roomId] : fallbackIds;
+  if (entry.roomId) {
+    const room = reader.getRow('room', entry.roomId);
+    return room ? [room] : [];
+  }
+  if (entry.kind !== 'professional' || !entry.projectId) return [];
+  const roomIds = reader.getRow('project', entry.projectId)?.roomIds ?? [];
   return roomIds.flatMap(roomId => reader.getRow('room', roomId) ?? []);
 }
 
 /** The empty string, which sorts before every date, when no entry has a date. */
-function getLatestDate({ entries }: RoomGroup): CalendarDate {
+function computeLatestDate({ entries }: RoomGroup): CalendarDate {
   return entries.reduce((latestDate, entry) => getLaterDate(latestDate, entry.date ?? ''), '');
 }
 
@@ -32,6 +36,7 @@ export function groupEntriesByRoom(reader: HomeReader): RoomGroup[] {
       groupsByRoom.set(room, group);
     }
   }
+  const getLatestDate = memoize(computeLatestDate);
   return [...groupsByRoom.values()].sort((first, second) => {
     if (!first.room || !second.room) return first.room ? -1 : 1;
     return (

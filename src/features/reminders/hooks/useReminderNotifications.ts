@@ -1,9 +1,14 @@
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildAppLink, getMorningTime, useScheduledNotifications } from '@/features/notifications';
+import {
+  buildAppLink,
+  getMorningTime,
+  useScheduledNotifications,
+  type NotificationSource,
+} from '@/features/notifications';
 import { countDaysBetween } from '@/shared/domain/calendarDate';
-import { MAX_SCHEDULED_NOTIFICATIONS, useToday, type ScheduledNotification } from '@/shared/ports';
+import { MAX_SCHEDULED_NOTIFICATIONS, useToday } from '@/shared/ports';
 import { useRows, type HomeDetails } from '@/shared/sync';
 
 import { getDueDate, listNotificationDates } from '../domain/dueDates';
@@ -11,11 +16,11 @@ import { isRecordEntry } from '../domain/ownedProducts';
 import { listWarrantyNotices } from '../domain/warranties';
 import { useActiveWarranties } from './useOwnedProducts';
 
-function useDueNotifications({ id: homeId, name }: HomeDetails): ScheduledNotification[] {
+function useDueNotifications({ id: homeId, name }: HomeDetails): NotificationSource {
   const { t } = useTranslation('reminders', { keyPrefix: 'notification' });
   const today = useToday();
   const reminders = useRows('reminder');
-  return useMemo(
+  return useCallback(
     () =>
       reminders.flatMap(reminder =>
         listNotificationDates(reminder, today).map(date => ({
@@ -30,11 +35,11 @@ function useDueNotifications({ id: homeId, name }: HomeDetails): ScheduledNotifi
   );
 }
 
-function useWarrantyNotifications({ id: homeId }: HomeDetails): ScheduledNotification[] {
+function useWarrantyNotifications({ id: homeId }: HomeDetails): NotificationSource {
   const { t } = useTranslation('reminders', { keyPrefix: 'warranty' });
   const today = useToday();
   const warranties = useActiveWarranties();
-  return useMemo(
+  return useCallback(
     () =>
       warranties
         .slice(0, MAX_SCHEDULED_NOTIFICATIONS)
