@@ -11,6 +11,7 @@ import { LoadingState, Screen, ThemeProvider, ToastHost } from '@/shared/ui';
 
 import { i18n } from './i18n';
 import { AppNavigation } from './navigation/AppNavigation';
+import { LinkListener } from './navigation/pendingLink';
 import { HomeFormattersProvider } from './providers/HomeFormattersProvider';
 
 export function App({ services }: { services: Services }): ReactNode {
@@ -18,6 +19,7 @@ export function App({ services }: { services: Services }): ReactNode {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ServicesProvider services={services}>
+          <LinkListener />
           <I18nextProvider i18n={i18n}>
             <ThemeProvider>
               <CrashBoundary>

@@ -1,38 +1,52 @@
-import { useLinkTo } from '@react-navigation/native';
+import { StackActions, useLinkTo, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { Linking } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/shared/ports';
-import { useHomes, useSyncEngine } from '@/shared/sync';
+import { useActiveHomeId, useHasLoadedHomes, useHomes, useSyncEngine } from '@/shared/sync';
+import { showToast } from '@/shared/ui';
 
-import { parseAppLink } from './appLink';
+import type { AppLink } from './appLink';
+import { usePendingLink } from './pendingLink';
 
-/** Opens the screen, and the home, that a tapped link or notification names. */
+/** Opens the pending link over the first screen, once the home that it names is downloaded. */
 export function useIncomingLinks(): void {
-  const { apiUrl, notifications } = useServices();
-  const engine = useSyncEngine();
-  const homes = useHomes();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const linkTo = useLinkTo();
+  const engine = useSyncEngine();
+  const activeHomeId = useActiveHomeId();
+  const hasLoadedHomes = useHasLoadedHomes();
+  const link = usePendingLink(state => state.link);
+  const home = useHomes().find(({ id }) => id === link?.homeId);
+  const isReady = !link?.homeId || (home ? home.isDownloaded : hasLoadedHomes);
 
-  const openLink = useEffectEvent(async (url: string | null) => {
-    const link = url && parseAppLink(url, apiUrl);
-    if (!link) return;
-    const home = homes.find(({ id }) => id === link.homeId);
-    if (home) await engine.data.selectHome(home.id);
+  /** Returns false when a form with unsaved input stays open to ask about it. */
+  const popToFirstScreen = (): boolean => {
+    const isOnFirstScreen = (): boolean => !navigation.getState()?.index;
+    if (!isOnFirstScreen()) navigation.dispatch(StackActions.popToTop());
+    return isOnFirstScreen();
+  };
+
+  const openLink = useEffectEvent(({ path, homeId }: AppLink) => {
+    usePendingLink.setState({ link: null });
+    if (homeId && !home) {
+      showToast({ message: t('homeUnavailable'), isError: true });
+      return;
+    }
+    // An open form would otherwise save its input to the link's home or row.
+    if (!popToFirstScreen()) return;
+    if (homeId && homeId !== activeHomeId) void engine.data.selectHome(homeId);
     try {
-      linkTo(link.path);
+      linkTo(path);
     } catch {
-      // `linkTo` throws for a path that matches no route, which leaves the current screen open.
+      // `linkTo` throws for a path that matches no route, which leaves the first screen open.
     }
   });
 
   useEffect(() => {
-    void Linking.getInitialURL().then(openLink);
-    const urlSubscription = Linking.addEventListener('url', ({ url }) => openLink(url));
-    const unsubscribeFromTaps = notifications.onTap(openLink);
-    return () => {
-      urlSubscription.remove();
-      unsubscribeFromTaps();
-    };
-  }, [notifications]);
+    if (!link || !isReady) return undefined;
+    // The navigator accepts actions only after its own effects, which follow this one on mount.
+    const timer = setTimeout(() => openLink(link));
+    return () => clearTimeout(timer);
+  }, [isReady, link]);
 }

@@ -1,9 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import axios from 'axios';
 import { AppRegistry } from 'react-native';
 
 import appConfig from '../../../app.json';
-import { createInMemoryTransport, InMemoryApi } from '../../../dev/inMemoryApi';
+import { InMemoryApi } from '../../../dev/inMemoryApi';
+import { connectNetwork } from './connectNetwork';
 
 const mockKeychain = new Map<string, string>();
 
@@ -38,12 +38,6 @@ jest.mock('react-native-webview', () => ({}));
 
 const EMAIL = 'owner@example.com';
 const FIND_OPTIONS = { timeout: 20_000 };
-
-function connectNetwork(api: InMemoryApi): void {
-  const transport = createInMemoryTransport(api);
-  axios.defaults.adapter = transport.httpAdapter;
-  Object.assign(globalThis, { WebSocket: jest.fn(transport.openSocket) });
-}
 
 function startPhoneEntry(): void {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
