@@ -29,6 +29,24 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'recovery',
+    isMain: true,
+    isSignedOut: true,
+    async open({ page }) {
+      const emailField = page.getByLabel('E-mail address');
+      await emailField.waitFor();
+      await page.evaluate(() => {
+        // React logs the error that the boundary catches, and any logged error fails a scene.
+        console.error = () => undefined;
+        window.preview.services.passkeys.isSupported = () => {
+          throw new Error('Injected render failure');
+        };
+      });
+      await emailField.fill('a');
+      await expect(page.getByRole('button', { name: 'Download my data again' })).toBeVisible();
+    },
+  },
+  {
     name: 'delete-account',
     user,
     async open({ page }) {

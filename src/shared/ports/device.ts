@@ -25,7 +25,7 @@ export interface DeviceLocale {
 }
 
 export interface CrashReports {
-  /** Records a non-fatal error and never throws. `error.message` must hold no personal data. */
+  /** Records the type and stack frames of a non-fatal error, without its message. Never throws. */
   recordError(error: Error): void;
 }
 

@@ -3,7 +3,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { useServices } from '@/shared/ports';
 
-import { redactError } from '../domain/redactError';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
 
 /** Mount it above `DataProvider`, so that recovering reads the stored data again. */
@@ -12,7 +11,7 @@ export function CrashBoundary({ children }: { children: ReactNode }): ReactNode 
   return (
     <ErrorBoundary
       FallbackComponent={RecoveryScreen}
-      onError={error => crashReports.recordError(redactError(error))}
+      onError={error => crashReports.recordError(error as Error)}
     >
       {children}
     </ErrorBoundary>
