@@ -50,7 +50,16 @@ export interface StoredQueryCache {
 /** One user's online responses. A query opts out of storage with `meta: { isPersisted: false }`. */
 export function createStoredQueryCache(storage: KeyValueStore): StoredQueryCache {
   const client = createQueryClient();
-  const persister = createAsyncStoragePersister({ storage, key: 'queries' });
+  let isErased = false;
+  const persister = createAsyncStoragePersister({
+    key: 'queries',
+    storage: {
+      getItem: key => storage.getItem(key),
+      removeItem: key => storage.removeItem(key),
+      // The persister throttles its writes, so the last one can arrive after `erase`.
+      setItem: async (key, value) => (isErased ? undefined : storage.setItem(key, value)),
+    },
+  });
   const options = { queryClient: client, persister, buster: CACHE_VERSION };
   return {
     client,
@@ -60,6 +69,7 @@ export function createStoredQueryCache(storage: KeyValueStore): StoredQueryCache
     startSaving: () =>
       persistQueryClientSubscribe({ ...options, dehydrateOptions: { shouldDehydrateQuery } }),
     async erase() {
+      isErased = true;
       client.clear();
       await persister.removeClient();
     },

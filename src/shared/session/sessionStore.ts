@@ -49,8 +49,9 @@ export class SessionStore {
   }
 
   async clear(): Promise<void> {
-    await this.services.secureStorage.removeItem(SESSION_KEY);
+    // The state goes first, so that a renewal that is in flight cannot store the session again.
     this.state.setState({ session: null, isExpired: false });
+    await this.services.secureStorage.removeItem(SESSION_KEY);
   }
 
   /** Returns null when another user is signed in, so that no request uses the wrong account. */

@@ -2,16 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import { createApiClient, createQueryClient } from '@/shared/api';
 import type { ApiClient } from '@/shared/api';
-import type { Services } from '@/shared/ports';
-import { SessionStore } from '@/shared/session';
+import type { Services, Unsubscribe } from '@/shared/ports';
+import { SessionStore, TokenRevocations } from '@/shared/session';
 import type { SessionGrant } from '@/shared/session';
 
 import { createSerialQueue } from '../local/storageAccess';
 import type { Transport } from './transport';
 import { UserRuntime } from './userRuntime';
-
-/** Sign-out waits this long for the server to revoke the token, then continues without it. */
-const REVOCATION_TIMEOUT_MS = 3000;
 
 export interface AppRuntimeState {
   isLoading: boolean;
@@ -31,6 +28,8 @@ export class AppRuntime {
   readonly anonymousApi: ApiClient;
   readonly anonymousQueryClient = createQueryClient();
   private readonly enqueue = createSerialQueue();
+  private readonly revocations: TokenRevocations;
+  private unsubscribeFromConnectivity: Unsubscribe | undefined;
 
   constructor(
     private readonly services: Services,
@@ -38,22 +37,27 @@ export class AppRuntime {
   ) {
     const { apiUrl, connectivity } = services;
     this.session = new SessionStore(services);
-    this.anonymousApi = createApiClient({
-      apiUrl,
-      connectivity,
-      httpAdapter: transport.httpAdapter,
-    });
+    const connection = { apiUrl, connectivity, httpAdapter: transport.httpAdapter };
+    this.anonymousApi = createApiClient(connection);
+    this.revocations = new TokenRevocations(services.secureStorage, token =>
+      createApiClient({ ...connection, getToken: () => token }),
+    );
   }
 
   /** Opens the stored session's data, with or without a connection. */
   start(): Promise<void> {
-    return this.enqueue(async () => {
+    const started = this.enqueue(async () => {
       await this.session.restore();
       await this.openSessionUser();
     });
+    const retryRevocations = (): void => void this.enqueue(() => this.revokeTokens());
+    this.unsubscribeFromConnectivity = this.services.connectivity.subscribe(retryRevocations);
+    retryRevocations();
+    return started;
   }
 
   stop(): Promise<void> {
+    this.unsubscribeFromConnectivity?.();
     return this.enqueue(async () => this.state.getState().userRuntime?.stop());
   }
 
@@ -79,10 +83,7 @@ export class AppRuntime {
         return;
       }
       await userRuntime.stop();
-      // Offline, the token cannot be revoked; it is removed from the device and expires unused.
-      await userRuntime.api
-        .post('/auth/sign-out', { timeout: REVOCATION_TIMEOUT_MS })
-        .catch(() => undefined);
+      await this.revokeTokens(this.session.getToken(userRuntime.user.id));
       try {
         await userRuntime.eraseServerData();
         if (shouldEraseDeviceData) {
@@ -90,10 +91,22 @@ export class AppRuntime {
         }
         await this.services.notifications.replaceScheduled([]);
       } finally {
-        await this.session.clear();
         this.state.setState({ userRuntime: null });
+        await this.session.clear();
       }
     });
+  }
+
+  /** Revokes `newToken` and each token that an offline sign-out left. Never rejects. */
+  private async revokeTokens(newToken?: string | null): Promise<void> {
+    try {
+      if (newToken) {
+        await this.revocations.addToken(newToken);
+      }
+      await this.revocations.revokeTokens();
+    } catch (error) {
+      this.services.crashReports.recordError(error as Error);
+    }
   }
 
   private async openSessionUser(): Promise<void> {

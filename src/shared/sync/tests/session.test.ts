@@ -73,6 +73,32 @@ describe('sign-out', () => {
     expect(device.api.accounts.usersByToken.has(token)).toBe(false);
   });
 
+  it('revokes the token on reconnection when it happened offline', async () => {
+    const device = await startTestDevice();
+    const token = device.runtime.session.getToken(TEST_USER_ID)!;
+    device.services.connectivity.setOnline(false);
+    await device.runtime.signOut();
+
+    device.services.connectivity.setOnline(true);
+    await device.runtime.stop();
+
+    expect(device.api.accounts.usersByToken.has(token)).toBe(false);
+  });
+
+  it('revokes the token at the next start when it happened offline', async () => {
+    const device = await startTestDevice();
+    const token = device.runtime.session.getToken(TEST_USER_ID)!;
+    device.services.connectivity.setOnline(false);
+    await device.runtime.signOut();
+    await device.runtime.stop();
+    device.services.connectivity.setOnline(true);
+
+    await device.restart();
+    await device.runtime.stop();
+
+    expect(device.api.accounts.usersByToken.has(token)).toBe(false);
+  });
+
   it('clears the replica', async () => {
     const device = await startTestDevice();
     const { replica } = device.engine.data.stores;
