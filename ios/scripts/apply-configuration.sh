@@ -1,5 +1,6 @@
 #!/bin/sh
-# An Xcode build phase: checks a release build's API host, and adds Firebase's optional configuration.
+# An Xcode build phase: checks a release build's API host, lets a debug build reach Metro, and adds
+# Firebase's optional configuration.
 set -eu
 
 if [ "$CONFIGURATION" = "Release" ]; then
@@ -14,6 +15,11 @@ if [ "$CONFIGURATION" = "Release" ]; then
     echo "error: the build setting NEWEL_API_HOST is $NEWEL_API_HOST, but apiHost in app.json is $api_host" >&2
     exit 1
   fi
+fi
+
+if [ "$CONFIGURATION" = "Debug" ]; then
+  plutil -replace NSAppTransportSecurity.NSAllowsLocalNetworking -bool YES \
+    "$TARGET_BUILD_DIR/$INFOPLIST_PATH"
 fi
 
 firebase_config="$SRCROOT/GoogleService-Info.plist"
