@@ -31,6 +31,13 @@ describe('NumberField', () => {
     expect(screen.getByLabelText('Length')).toHaveDisplayValue('4');
   });
 
+  it('shows a stored value with the locale’s decimal comma', () => {
+    const services = createFakeServices();
+    services.locale.getLanguageTag = () => 'de-DE';
+    renderField(<NumberField label="Length" value={3.5} onChange={jest.fn()} />, { services });
+    expect(screen.getByLabelText('Length')).toHaveDisplayValue('3,5');
+  });
+
   it('keeps a trailing decimal comma while the user types', () => {
     renderField(<StatefulNumberField />);
     fireEvent.changeText(screen.getByLabelText('Length'), '4,');
