@@ -1,5 +1,9 @@
 import pytest
 
+from newel.recalls.cpsc import Notice
+from newel.recalls.extraction.notices import extract_recall
+from newel.recalls.matching import find_recall_numbers
+
 
 @pytest.fixture
 def build_row():
@@ -18,3 +22,12 @@ def build_row():
         }
 
     return build
+
+
+@pytest.fixture
+def is_recalled(build_row):
+    def check(description, model_number, brand="Acme"):
+        recall = extract_recall(Notice.model_validate(build_row(description)))
+        return find_recall_numbers([recall], brand, model_number) == ["99001"]
+
+    return check

@@ -5,7 +5,6 @@ import pytest
 from newel.recalls.cpsc import Notice
 from newel.recalls.extraction.notices import extract_recall
 from newel.recalls.facts import HazardCategory
-from newel.recalls.matching import find_recall_numbers
 
 SERIAL_TABLE = (
     "Recalled units: Model Number UPC Serial Number Range "
@@ -16,19 +15,12 @@ PREFIX_TABLE = (
     "Acme OV41, OV42 AL1, BL1, CL1 Zenko ZK7 AL2, BL2, CL2"
 )
 LETTER_TABLE = "Units: Serial Numbers ENDING with Model Numbers BEGINNING with QA, QB, QC RT, RV"
+NUMERIC_TABLE = "Units: Models Serial Number Range 820013 124912 - 125271 820014 142966 - 143728"
+SERIAL_LIST = "Units: Model Numbers Serial Numbers OV210EZ KD15A12606 KD15A12620"
 FOOTNOTE_TABLE = (
     "Units: Model number beginning with Serial number range *marks units of an earlier notice. "
     "OV41T OV42T OV43T OV44T"
 )
-
-
-@pytest.fixture
-def is_recalled(build_row):
-    def check(description, model_number, brand="Acme"):
-        recall = extract_recall(Notice.model_validate(build_row(description)))
-        return find_recall_numbers([recall], brand, model_number) == ["99001"]
-
-    return check
 
 
 @pytest.mark.parametrize(
@@ -51,6 +43,13 @@ def is_recalled(build_row):
         pytest.param("Models 460100 through 460110 are affected.", "460105", id="model-range"),
         pytest.param("This recall involves Vesta 80 and Vesta 90 ovens.", "Vesta 90", id="named"),
         pytest.param("Models OV100 (serial numbers 101 to 900), OV200.", "OV200", id="inline"),
+        pytest.param("Model OV608 is affected.", "OV608K", id="kit-suffix"),
+        pytest.param("Model OV127S is affected.", "OV127S-54", id="option-suffix"),
+        pytest.param("Model OVEN3051BW is affected.", "OVEN3051BWA", id="letter-revision"),
+        pytest.param("Models OVMA/B/C are affected.", "OVMB", id="letter-alternatives"),
+        pytest.param("Models OVB-4 through OVB-9 are affected.", "OVB-6", id="lettered-range"),
+        pytest.param("Only models OVR gas and OVRH electric ovens.", "OVRH", id="letters-only"),
+        pytest.param(NUMERIC_TABLE, "820014", id="numeric-table"),
         pytest.param(SERIAL_TABLE, "OV200W", id="table"),
         pytest.param(PREFIX_TABLE, "OV4250", id="prefix-table"),
         pytest.param(LETTER_TABLE, "RV2100", id="letter-table"),
@@ -66,12 +65,18 @@ def test_finds_a_recalled_model(is_recalled, description, model_number):
     [
         pytest.param("Model OV100W is affected.", "OV101W", id="one-digit-off"),
         pytest.param("Model OV100W is affected.", "OV100", id="incomplete"),
+        pytest.param("Model OVEN129 is affected.", "OVEN129-B", id="lettered-successor"),
         pytest.param("Model OV100W is affected.", "*", id="typed-wildcard"),
         pytest.param("Model OV100W with serial number KD4410.", "KD4410", id="serial"),
         pytest.param("Model OV100W with date code 2241B.", "2241B", id="date-code"),
         pytest.param("Model OV100W was sold in 2019 and 2020.", "2019", id="year"),
         pytest.param("Model OV100W draws 1500 watts.", "1500", id="quantity"),
         pytest.param("Models beginning with 012345.", "012345678905", id="upc-under-prefix"),
+        pytest.param('The label has model OV100W and "Date: 0515".', "0515", id="date"),
+        pytest.param("Model 72100 and an order number of 016555.", "016555", id="order-number"),
+        pytest.param("Units: Model Serial OV121 Between A2001 and A2310", "A2310", id="between"),
+        pytest.param(SERIAL_LIST, "KD15A12620", id="serial-list"),
+        pytest.param(NUMERIC_TABLE, "142966", id="numeric-table-serial"),
         pytest.param(SERIAL_TABLE, "KD2200001", id="table-serial"),
         pytest.param(SERIAL_TABLE, "012345678905", id="table-upc"),
         pytest.param(PREFIX_TABLE, "BL123456", id="table-serial-prefix"),
@@ -142,3 +147,13 @@ def test_assigns_models_to_the_brand_before_their_label(is_recalled, model_numbe
         "Acme models OV100 and OV200 and Zenko models ZK700 and ZK800 are affected."
     )
     assert is_recalled(description, model_number, "Zenko") is expected
+
+
+def test_accepts_one_word_of_a_camel_case_brand(is_recalled):
+    assert is_recalled("This recall involves ZenkoChef ovens, model OV100.", "OV100", "Zenko")
+
+
+@pytest.mark.parametrize("listed_model", ["41272", "790.41272", "790.4127200"])
+def test_finds_a_sears_model_that_the_notice_abbreviates(is_recalled, listed_model):
+    description = f"This recall involves Kenmore ovens, model {listed_model}."
+    assert is_recalled(description, "790.41272000", "Kenmore")

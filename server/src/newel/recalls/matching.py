@@ -7,12 +7,20 @@ from fnmatch import fnmatchcase
 from newel.recalls.facts import Recall
 from newel.recalls.normalization import normalize_model, split_brand
 
-# A notice often names the base model (MAH9700) while the label adds a color code (MAH9700AWW),
-# or names the full model while the label adds an engineering revision (WDF520PADM7).
-_COLOR_SUFFIX = re.compile(r"(?P<base>(?=.*[A-Z]).{5,}\d)[A-Z]{2,4}\d{0,2}")
+# A notice often names the base model (MAH9700) while the label adds a color code (MAH9700AWW)
+# or K for a kit, or names the full model while the label adds a revision (WDF520PADM7).
+_COLOR_SUFFIX = re.compile(r"(?P<base>(?=.*[A-Z]).{4,}\d)(?:[A-Z]{2,4}\d{0,2}|K)")
 _REVISION_SUFFIX = re.compile(r"(?P<base>.{7,}[A-Z])\d{1,2}")
+_LETTER_REVISION_SUFFIX = re.compile(r"(?P<base>.{5,}\d[A-Z]{2,3}?)[A-Z]\d?")
+# A size after a hyphen: "ZG127S-54". A letter there can mark a model that is not recalled.
+_OPTION_SUFFIX = re.compile(r"\s*(?P<base>(?=.*[A-Za-z].*-)(?=.*\d.*-).{5,})-\d{1,3}\s*")
+# A Sears label has a vendor code, a model, then color and revision. Notices omit either end.
+_SEARS_MODEL = re.compile(r"\d{9,11}")
+_SEARS_VENDOR_LENGTH = 3
+_MIN_SEARS_STEM_LENGTH = 8
+_SEARS_BRANDS = frozenset({"craftsman", "kenmore", "sears"})
 _PRODUCT_LINE = re.compile(r"^\s*[A-Za-z]{4,}\s+(?=\S*\d)")
-_BEFORE_SPACE = re.compile(r"\s*((?=\S*\d)\S{4,})\s+[A-Za-z]")
+_MODEL_BEFORE_DESCRIPTION = re.compile(r"\s*((?=\S*\d)\S{4,})\s+[A-Za-z]")
 _UPC_OR_YEAR = re.compile(r"\d{12,14}|19[5-9]\d|20[0-4]\d")
 
 
@@ -21,6 +29,8 @@ def find_recall_numbers(recalls: Iterable[Recall], brand: str, model_number: str
     variants = _list_model_variants(model_number)
     if not variants:
         return []
+    if not _SEARS_BRANDS.isdisjoint(split_brand(brand)):
+        variants += _list_sears_variants(variants[0])
     return sorted(recall.number for recall in recalls if _is_covered(recall, brand, variants))
 
 
@@ -46,12 +56,21 @@ def _list_model_variants(model_number: str) -> list[str]:
     without_region = normalize_model(re.sub(r"/\s*[A-Za-z]\w{0,2}\s*$", "", model_number))
     variants = [normalize_model(model_number), without_region]
     variants.append(normalize_model(_PRODUCT_LINE.sub("", model_number)))
-    if base_model := _BEFORE_SPACE.match(model_number):
+    if base_model := _MODEL_BEFORE_DESCRIPTION.match(model_number):
         variants.append(normalize_model(base_model[1]))
-    for suffix in (_COLOR_SUFFIX, _REVISION_SUFFIX):
+    if match := _OPTION_SUFFIX.fullmatch(model_number):
+        variants.append(normalize_model(match["base"]))
+    for suffix in (_COLOR_SUFFIX, _REVISION_SUFFIX, _LETTER_REVISION_SUFFIX):
         if match := suffix.fullmatch(without_region):
             variants.append(match["base"])
     return [variant for variant in dict.fromkeys(variants) if variant]
+
+
+def _list_sears_variants(model: str) -> list[str]:
+    if not _SEARS_MODEL.fullmatch(model):
+        return []
+    stems = [model[:end] for end in range(_MIN_SEARS_STEM_LENGTH, len(model) + 1)]
+    return [*stems, *(stem[_SEARS_VENDOR_LENGTH:] for stem in stems)]
 
 
 def _is_match(variant: str, pattern: str) -> bool:

@@ -21,8 +21,12 @@ def normalize_model(model_number: str) -> str:
 
 
 def split_brand(brand: str) -> list[str]:
-    """Return the lower-case words of `brand`, without punctuation and legal suffixes."""
-    text = _convert_to_ascii(brand).lower().replace("'", "")
+    """Return the lower-case words of `brand`, without punctuation and legal suffixes.
+
+    A camel-case name is several words, so "Skil" is part of "SkilSaw".
+    """
+    text = re.sub(r"(?<=[a-z]{3})(?=[A-Z])", " ", _convert_to_ascii(brand))
+    text = text.lower().replace("'", "")
     text = re.sub(r"general electric|\bg\.e\b", "ge", text)
     words = [word for word in re.findall(r"[a-z0-9]+", text) if word not in _IGNORED_BRAND_WORDS]
     return ["ge", *words] if words and words[0] in _GE_PRODUCT_LINES else words

@@ -26,9 +26,9 @@ def extract_brands(notice: Notice, table_brands: list[str]) -> list[str]:
     """Return the names under which an owner may know the product."""
     product_names = [product.name for product in notice.products]
     body = " ".join([notice.description, *product_names, *notice.list_firm_names()]).lower()
-    # A title capitalizes every word, so its names count only if the body repeats them.
+    # A title capitalizes every word, so a name counts only if it is first or the body has it.
     title_names = find_names(_TITLE_REASON.sub("", notice.title), notice)
-    names = [name for name in title_names if name.lower() in body]
+    names = [name for name in title_names if name.lower() in body or notice.title.startswith(name)]
     phrases = list(product_names)
     for index, sentence in enumerate(split_sentences(notice.description)):
         if index == 0 or _BRAND_SENTENCE.search(sentence) or re.search(r"\b[Mm]odel", sentence):

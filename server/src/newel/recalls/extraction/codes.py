@@ -1,7 +1,7 @@
 """The codes of a sentence, each with the context that its labels give it."""
 
 import re
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 
 from newel.recalls.extraction.labels import Context, read_labels
 from newel.recalls.extraction.tokens import YEAR, Token, TokenKind
@@ -13,14 +13,15 @@ _MAX_ADJACENT_WORD_COUNT = 2
 class Code:
     parts: list[str]
     """The code as written, split at spaces: `["MS", "192", "T"]`."""
+    start: int
+    end: int
     context: Context
     is_prefix: bool
     is_next_to_label: bool
     is_model_column_first: bool
     list_index: int
     """Shared by the codes of one comma-separated list."""
-    preceding_words: list[str] = field(default_factory=list)
-    label_subject: list[str] = field(default_factory=list)
+    is_after_word: bool
     is_first_after_label: bool = False
     is_range_bound: bool = False
 
@@ -39,8 +40,9 @@ def collect_codes(tokens: list[Token]) -> list[Code]:
         following = tokens[index + 1 : index + 3]
         if codes and not gap and _is_continuation(codes[-1].parts, token.text, following):
             codes[-1].parts.append(token.text)
+            codes[-1].end = token.end
             continue
-        code = _create_code(token.text, gap, codes[-1] if codes else None)
+        code = _create_code(token, gap, codes[-1] if codes else None)
         if codes and _is_range(codes[-1], gap):
             codes[-1].is_range_bound = code.is_range_bound = True
         if following and following[0].kind is TokenKind.MODEL_LABEL and _is_unlabeled(code):
@@ -55,7 +57,7 @@ def _is_unlabeled(code: Code) -> bool:
 
 
 def _is_range(previous: Code, gap: list[Token]) -> bool:
-    is_year_before_dash = YEAR.fullmatch(previous.text) and gap == [Token(TokenKind.RANGE, "-")]
+    is_year_before_dash = YEAR.fullmatch(previous.text) and [token.text for token in gap] == ["-"]
     has_digit = re.search(r"\d", previous.text) is not None
     is_range_word = [token.kind for token in gap] == [TokenKind.RANGE]
     return is_range_word and has_digit and not is_year_before_dash
@@ -77,7 +79,7 @@ def _is_continuation(parts: list[str], text: str, following: list[Token]) -> boo
     return bool(is_short_number and re.search(r"[A-Z]", written))
 
 
-def _create_code(text: str, gap: list[Token], previous: Code | None) -> Code:
+def _create_code(code_token: Token, gap: list[Token], previous: Code | None) -> Code:
     """Derive a code's context from the tokens in `gap`, which separate it from `previous`."""
     labels = read_labels(gap, is_sentence_start=previous is None)
     kinds = {token.kind for token in gap}
@@ -86,28 +88,25 @@ def _create_code(text: str, gap: list[Token], previous: Code | None) -> Code:
     if labels:
         word_count = sum(token.kind is TokenKind.WORD for token in labels.remainder)
         return Code(
-            parts=[text],
+            parts=[code_token.text],
+            start=code_token.start,
+            end=code_token.end,
             context=labels.context,
             is_prefix=labels.is_prefix,
             is_next_to_label=word_count <= _MAX_ADJACENT_WORD_COUNT,
             is_model_column_first=labels.is_model_first,
             list_index=list_index,
-            preceding_words=_list_words(labels.remainder),
-            label_subject=[token.text for token in labels.subject],
+            is_after_word=word_count > 0,
             is_first_after_label=True,
         )
     return Code(
-        parts=[text],
+        parts=[code_token.text],
+        start=code_token.start,
+        end=code_token.end,
         context=previous.context if previous else Context.UNLABELED,
         is_prefix=bool(previous and previous.is_prefix),
         is_next_to_label=bool(previous and previous.is_next_to_label and is_same_list),
         is_model_column_first=previous.is_model_column_first if previous else True,
         list_index=list_index,
-        preceding_words=_list_words(gap),
+        is_after_word=TokenKind.WORD in kinds,
     )
-
-
-def _list_words(tokens: list[Token]) -> list[str]:
-    if all(token.kind is not TokenKind.WORD for token in tokens):
-        return []
-    return [token.text for token in tokens if token.kind in (TokenKind.WORD, TokenKind.SEPARATOR)]

@@ -6,7 +6,6 @@ from enum import Enum, auto
 from newel.recalls.extraction.tokens import Token, TokenKind
 
 LABEL_KINDS = (TokenKind.MODEL_LABEL, TokenKind.OTHER_LABEL)
-_MAX_SUBJECT_LENGTH = 4
 
 
 class Context(Enum):
@@ -22,8 +21,6 @@ class Labels:
     context: Context
     is_prefix: bool
     is_model_first: bool
-    subject: list[Token]
-    """The few tokens before the first label, which may name a brand: "Acme brand model"."""
     remainder: list[Token]
     """The tokens between the last label and the code."""
 
@@ -33,8 +30,7 @@ def read_labels(gap: list[Token], *, is_sentence_start: bool) -> Labels | None:
     indexes = [index for index, token in enumerate(gap) if token.kind in LABEL_KINDS]
     if not indexes:
         return None
-    header_start = _find_header_start(gap, indexes, is_sentence_start)
-    header = gap[header_start:]
+    header = gap[_find_header_start(gap, indexes, is_sentence_start) :]
     kinds = [token.kind for token in header if token.kind in LABEL_KINDS]
     is_model_first = kinds[0] is TokenKind.MODEL_LABEL
     single_context = Context.MODEL if is_model_first else Context.OTHER
@@ -43,7 +39,6 @@ def read_labels(gap: list[Token], *, is_sentence_start: bool) -> Labels | None:
         context=Context.TABLE if len(set(kinds)) > 1 else single_context,
         is_prefix=_has_model_prefix_cue(header if has_own_cue else gap),
         is_model_first=is_model_first,
-        subject=gap[:header_start][-_MAX_SUBJECT_LENGTH:],
         remainder=gap[indexes[-1] + 1 :],
     )
 

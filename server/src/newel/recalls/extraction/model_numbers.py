@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass, field
 
 from newel.recalls.cpsc import Notice
-from newel.recalls.extraction.attribution import find_row_brands
+from newel.recalls.extraction.attribution import assign_brands
 from newel.recalls.extraction.codes import Code, collect_codes
 from newel.recalls.extraction.labels import LABEL_KINDS
 from newel.recalls.extraction.names import find_firm_acronyms
@@ -45,16 +45,17 @@ def extract_model_patterns(notice: Notice) -> ModelPatterns:
             for code in codes:
                 result.excluded.update(build_patterns(code, is_prefix=code.is_prefix))
             continue
-        row_brands: list[str] = []
-        for code in codes:
+        for code, brands in zip(codes, assign_brands(codes, text, notice), strict=True):
             is_base_model = has_suffixes and not (code.text.isdigit() or code.text.isalpha())
             patterns = build_patterns(code, is_prefix=code.is_prefix or is_base_model)
             result.included.update(patterns)
-            if code.preceding_words or code.is_first_after_label:
-                row_brands = find_row_brands(code, text, notice)
-            for brand in row_brands:
+            for brand in brands:
                 result.by_brand.setdefault(brand, set()).update(patterns)
     result.included = apply_ranges(narrow_prefixes(result.included), notice.description)
+    result.by_brand = {
+        brand: apply_ranges(patterns, notice.description) & result.included
+        for brand, patterns in result.by_brand.items()
+    }
     # "AB100 saws with a blue dot are not included" narrows a recalled model; it does not clear it.
     result.excluded -= result.included | {pattern.rstrip("*") for pattern in result.included}
     return result
@@ -65,7 +66,7 @@ def _is_exclusion(sentence: str) -> bool:
 
 
 def _read_sentences(notice: Notice) -> Iterator[tuple[str, list[Code]]]:
-    """Yield each sentence with its model codes. A footnote may part a table from its header."""
+    """Yield each sentence with its model codes. A footnote may separate a table from its header."""
     texts = [notice.description, *(product.name for product in notice.products)]
     texts += [f"Models {product.model}" for product in notice.products if product.model]
     firm_acronyms = find_firm_acronyms(notice)

@@ -33,7 +33,7 @@ def find_names(phrase: str, notice: Notice, *, has_codes: bool = True) -> list[s
         else:
             runs.append([])
     names = (" ".join(run[:_MAX_NAME_WORD_COUNT]).strip(" &-'") for run in runs)
-    return [name for name in names if len(name) > 1 and not set(name.lower().split()) <= QUALIFIERS]
+    return [name for name in names if len(name) > 1 and name.lower() not in QUALIFIERS]
 
 
 def _is_name_word(word: str, description_words: set[str]) -> bool:

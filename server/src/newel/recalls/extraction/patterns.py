@@ -5,11 +5,15 @@ from fnmatch import fnmatchcase
 
 from newel.recalls.extraction.codes import Code
 from newel.recalls.extraction.tokens import YEAR
+from newel.recalls.normalization import normalize_model
 
 _MIN_OPEN_ENDED_LENGTH = 5
 _MIN_SERIAL_LENGTH = 8
 _MAX_RANGE_LENGTH = 100
-_RANGE = re.compile(r"\b(\w*\d) (?:through|thru|to) (\w*\d)\b")
+_RANGE = re.compile(r"\b(\w[\w-]*) (?:through|thru|to) (\w[\w-]*)\b")
+# Two bounds, joined by a space, that differ in one number: "AB4S AB9S".
+_BOUNDS = re.compile(r"(?P<head>\w*?)(?P<low>\d+)(?P<tail>[A-Z]*) (?P=head)(?P<high>\d+)(?P=tail)")
+_LETTER_ALTERNATIVES = re.compile(r"(?P<stem>[\w-]{3,})(?P<letters>[A-Z](?:/[A-Z]){2,})")
 
 
 def build_patterns(code: Code, *, is_prefix: bool) -> list[str]:
@@ -41,17 +45,26 @@ def narrow_prefixes(patterns: set[str]) -> set[str]:
 
 
 def apply_ranges(patterns: set[str], description: str) -> set[str]:
-    """Fill in ranges of numeric models, and close prefixes that would cover a serial range."""
+    """Fill in ranges of models, and close prefixes that would cover a serial range."""
     result = set(patterns)
-    for first, last in _RANGE.findall(description):
-        if first in patterns and last in patterns and first.isdigit() and last.isdigit():
-            if int(last) - int(first) <= _MAX_RANGE_LENGTH:
-                numbers = range(int(first), int(last))
-                result.update(str(number).zfill(len(first)) for number in numbers)
+    for bounds in _RANGE.findall(description):
+        first, last = map(normalize_model, bounds)
+        if first in patterns and last in patterns:
+            result.update(_expand_range(first, last))
         elif first not in patterns and len(first) >= _MIN_SERIAL_LENGTH:
             covering = {item for item in result if item.endswith("*") and fnmatchcase(first, item)}
             result = (result - covering) | {pattern.rstrip("*") for pattern in covering}
     return result
+
+
+def _expand_range(first: str, last: str) -> list[str]:
+    bounds = _BOUNDS.fullmatch(f"{first} {last}")
+    if not bounds or int(bounds["high"]) - int(bounds["low"]) > _MAX_RANGE_LENGTH:
+        return []
+    return [
+        bounds["head"] + str(number).zfill(len(bounds["low"])) + bounds["tail"]
+        for number in range(int(bounds["low"]), int(bounds["high"]))
+    ]
 
 
 def _list_spellings(parts: list[str]) -> list[str]:
@@ -68,6 +81,8 @@ def _list_spellings(parts: list[str]) -> list[str]:
         alternatives = spelling.split("/")
         if all(len(part) > 3 and re.search(r"\d", part) for part in alternatives):
             spellings += alternatives
+        if match := _LETTER_ALTERNATIVES.fullmatch(spelling):
+            spellings += [match["stem"] + letter for letter in match["letters"].split("/")]
     return list(dict.fromkeys(spellings))
 
 

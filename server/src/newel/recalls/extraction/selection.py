@@ -1,6 +1,7 @@
 """The decision whether a code is a model number, from its context and its shape."""
 
 import re
+from itertools import zip_longest
 
 from newel.recalls.extraction.codes import Code
 from newel.recalls.extraction.labels import Context
@@ -8,6 +9,9 @@ from newel.recalls.extraction.tokens import YEAR
 
 _UPC = re.compile(r"\d{12,14}|\d-\d{5}-\d{5}-\d")
 _SERIAL_RUN = re.compile(r"\d{6}|[\dXx*]{7}|[Xx]{4}")
+_SERIAL_ENDING = re.compile(r"\w{5,}\d{5}")
+# A serial number or date code has a run of at least four digits.
+_SHORT_CODE = re.compile(r"(?!.*[\dXx#*]{4})[A-Z]{3,}.*\d.*")
 _DOTTED_MODEL = re.compile(r"\d{3}\.\d{3,}.*")
 
 
@@ -17,15 +21,17 @@ def select_model_codes(codes: list[Code]) -> list[Code]:
     other_shapes = {
         _get_shape(code)
         for code in codes
-        if code.is_range_bound or (code.context is Context.OTHER and code.is_first_after_label)
+        if (code.is_range_bound and not _is_model_bound(code))
+        or (code.context is Context.OTHER and code.is_first_after_label)
     }
     model_shapes: set[str] = set()
     selected = []
-    for code in codes:
+    for code, next_code in zip_longest(codes, codes[1:]):
         if code in serial_cells:
             continue
+        is_row_head = _is_before_serial_range(code, next_code) and _get_shape(code) in model_shapes
         if code in model_cells or (
-            _is_plausible(code) and _is_model(code, model_shapes, other_shapes)
+            _is_plausible(code) and (is_row_head or _is_model(code, model_shapes, other_shapes))
         ):
             selected.append(code)
             model_shapes.add(_get_shape(code))
@@ -37,10 +43,23 @@ def _get_shape(code: Code) -> str:
     return re.sub(r"[A-Za-z]+", "A", re.sub(r"\d", "9", code.text))
 
 
+def _is_before_serial_range(code: Code, next_code: Code | None) -> bool:
+    is_table_cell = code.context is Context.TABLE and code.is_model_column_first
+    return (
+        is_table_cell and not code.is_range_bound and bool(next_code and next_code.is_range_bound)
+    )
+
+
+def _is_model_bound(code: Code) -> bool:
+    """Return whether `code`, a bound of a range, is too short for a serial: "AB-4 to AB-9"."""
+    is_in_model_list = code.context in (Context.MODEL, Context.TABLE)
+    return is_in_model_list and _SHORT_CODE.fullmatch(code.text) is not None
+
+
 def _is_plausible(code: Code) -> bool:
     text = code.text
     is_labeled = code.context is Context.MODEL and code.is_next_to_label
-    if code.is_range_bound and not (is_labeled and len(text) < 9):
+    if code.is_range_bound and not (is_labeled and len(text) < 9) and not _is_model_bound(code):
         return False
     if _UPC.fullmatch(text) or YEAR.fullmatch(text):
         return False
@@ -60,7 +79,8 @@ def _is_model(code: Code, model_shapes: set[str], other_shapes: set[str]) -> boo
         case Context.MODEL:
             if shape in other_shapes and not code.is_next_to_label and _SERIAL_RUN.search(text):
                 return False
-            return has_digit or code.is_next_to_label or "-" in text or len(text) > 4
+            is_distinctive = has_digit or "-" in text or len(text) > 3
+            return is_distinctive or code.is_next_to_label or code.is_prefix
         case Context.UNLABELED:
             return _is_alphanumeric(text) and len(text) > 3 and shape not in other_shapes
         case Context.OTHER:
@@ -74,7 +94,7 @@ def _is_model(code: Code, model_shapes: set[str], other_shapes: set[str]) -> boo
 
 def _is_unlike_serials(code: Code, other_shapes: set[str]) -> bool:
     text = code.text
-    if _get_shape(code) in other_shapes:
+    if _get_shape(code) in other_shapes or _SERIAL_ENDING.fullmatch(text):
         return False
     if text.isdigit():
         has_numeric_serials = any("A" not in shape for shape in other_shapes)
@@ -98,7 +118,7 @@ def _split_two_column_rows(codes: list[Code]) -> tuple[list[Code], list[Code]]:
     rows: list[dict[int, list[Code]]] = []
     for code in codes:
         if code.context is Context.TABLE and not code.is_range_bound:
-            if code.preceding_words or not rows:
+            if code.is_after_word or not rows:
                 rows.append({})
             rows[-1].setdefault(code.list_index, []).append(code)
     model_codes, serial_codes = [], []
