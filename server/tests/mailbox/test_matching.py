@@ -1,3 +1,5 @@
+import pytest
+
 from newel.checklist.models import Item
 from newel.mailbox.matching import match_items, suggest_items
 from newel.mailbox.parsing.types import Extraction, OrderStatus
@@ -73,3 +75,35 @@ def test_suggestions_rank_the_closest_name_first():
     suggestions = suggest_items(SHIPMENT, "Pull-down kitchen faucet", items)
 
     assert [item.name for item in suggestions] == ["Kitchen faucet", "Bath faucet"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        pytest.param("Shower valve\n" * 8 + "You might also like\nFaucet", id="recommendation"),
+        pytest.param("Sinks | Faucets | Toilets\nShower valve", id="menu-row"),
+        pytest.param("Sinks\nFaucets\nToilets\nShower valve", id="menu-column"),
+        pytest.param("2 x Faucet supply line", id="accessory"),
+    ],
+)
+def test_name_that_is_not_the_ordered_product_does_not_match(text):
+    assert match_names([Item(name="Faucet", vendor=VENDOR)], text) == []
+
+
+def test_vendor_that_shares_only_a_trade_word_does_not_match():
+    item = Item(name="Grout", vendor="The Tile Shop")
+
+    assert match_names([item], "Grout", Extraction("Tile Loft")) == []
+
+
+def test_delivery_of_another_parcel_of_the_order_does_not_match():
+    item = Item(name="Sink", order_number="HP-30412", tracking_number="774912345670")
+    delivery = Extraction(VENDOR, "HP-30412", OrderStatus.DELIVERED, "1Z999AA10123456784")
+
+    assert match_names([item], extraction=delivery) == []
+
+
+def test_partial_delivery_that_does_not_name_the_only_item_is_unmatched():
+    delivery = Extraction(VENDOR, "HP-30412", OrderStatus.DELIVERED)
+
+    assert match_names(WHOLE_ORDER[:1], "Part of your order was delivered\nDrain", delivery) == []

@@ -1,4 +1,4 @@
-"""Compares a checklist item's name and vendor with the wording of a message."""
+"""Normalizes and compares the names of items and vendors."""
 
 import re
 from functools import lru_cache
@@ -9,7 +9,7 @@ MIN_VENDOR_SIMILARITY = 88
 MIN_VENDOR_LENGTH = 4
 
 STOP_WORDS = frozenset({"a", "an", "and", "for", "in", "new", "of", "or", "the", "to", "with", "x"})
-COMPANY_WORDS = frozenset({"co", "com", "company", "inc", "llc", "ltd", "shop", "store"})
+COMPANY_WORDS = frozenset({"co", "com", "company", "inc", "llc", "ltd"})
 
 
 def tokenize_name(text: str) -> tuple[str, ...]:
@@ -24,31 +24,6 @@ def is_same_vendor(first: str | None, second: str | None) -> bool:
     if len(shorter) < MIN_VENDOR_LENGTH:
         return shorter == longer != ""
     return longer.startswith(shorter) or fuzz.ratio(shorter, longer) >= MIN_VENDOR_SIMILARITY
-
-
-class MessageWords:
-    def __init__(self, text: str) -> None:
-        self._lines = [tokenize_name(line) for line in text.splitlines()]
-        self._words = {word for line in self._lines for word in line}
-
-    def has_name(self, name: str) -> bool:
-        """True if one line has the words of `name` in order, perhaps with others between."""
-        words = tokenize_name(name)
-        if not words or not self._words.issuperset(words):
-            return False
-        return any(_is_subsequence(words, line) for line in self._lines)
-
-    def measure_overlap(self, name: str) -> float:
-        """Returns the share of `name` in the message. Its last word, the noun, counts double."""
-        words = tokenize_name(name)
-        weighted_words = [*words, *words[-1:]]
-        found_count = sum(word in self._words for word in weighted_words)
-        return found_count / len(weighted_words) if words else 0
-
-
-def _is_subsequence(words: tuple[str, ...], line: tuple[str, ...]) -> bool:
-    remaining_words = iter(line)
-    return all(word in remaining_words for word in words)
 
 
 @lru_cache(maxsize=20_000)

@@ -21,7 +21,7 @@ TOPIC = re.compile(
       (?P<other>
         ship(?:s|ped)?\b(?!\s(?:to|via)\b)|shipping\s(?:date|on|by|in|within)|shipment\sdate
       | d[ei]spatch\w*|leaves?\b|depart\w*|order(?:ed|\sdate)|placed|purchased|date\sordered
-      | (?:arrive|arrives|arriving|arrived)\s(?:at|in|into)\sour|in\sstock|restock\w*|production
+      | arrived\b|(?:arrive|arrives|arriving)\s(?:at|in|into)\sour|in\sstock|restock\w*|production
       | picked\sup|(?:attempt(?:ed)?|tried|missed)\b(?:\s(?:to\s)?deliver\w*)?
       |return\w*|refund\w*|expire\w*|valid|offer|sale
       | ends|pay\w*|charged?|balance|invoice|warranty|call\w*|contact\w*|open|hours|respond|reply
@@ -34,23 +34,24 @@ TOPIC = re.compile(
       | (?:be\s)?with\syou|reach\syou|(?:be\s|get\s)there|at\syour\s(?:door|home)|coming|in-home
       | ready\s(?:for\s(?:pick|collect)\w*|by|on)|pick-?up\s(?:date|ready)|appointment|see\syou
       | (?:estimated|expected|scheduled|revised|updated|new|promised?)\sdate|lead\stime|bring
-      | look\sfor\s(?:it|them)
-      | drop\s(?:it\s|them\s)?off|(?:try|attempt)\sagain|next\sattempt
+      | look\sfor\s(?:it|them)|(?:should|will|now)\shave\s(?:it|them)|(?:new|revised)\sestimate
+      | drop\s(?:it\s|them\s)?off|(?:try|attempt)\sagain|(?:next|another)\sattempt
       )
     )""",
     re.IGNORECASE | re.VERBOSE,
 )
 # These imply an arrival when the sentence names no topic.
 EXPECTATION = re.compile(
-    r"\b(?:expect\w*|est|estimated?|due|(?:re)?scheduled|pushed|moved|delayed|postponed)\b",
+    r"\b(?:expect\w*|est|estimated?|due|(?:re)?scheduled|rebooked|pushed|moved|delayed|postponed)\b",
     re.IGNORECASE,
 )
 REVISION = re.compile(
     r"""\b(?:
       (?P<superseded>previous\w*|original\w*|was(?!\s(?:re|moved|pushed|delayed|changed|updated))
         |were|old|prior|initial\w*|earlier|former\w*|instead\sof|rather\sthan|no\slonger|not|won't
-        |unable|had\s(?:been|planned|expected))
-    | (?P<revised>new|now|updated|revised|rescheduled|changed|moved|pushed|postponed|latest)
+        |can't|cannot|couldn't|unable|had\s(?:been|planned|expected))
+    | (?P<revised>new|now|updated|revised|rescheduled|rebooked|changed
+        |moved|pushed|postponed|latest)
     )\b""",
     re.IGNORECASE | re.VERBOSE,
 )

@@ -1,11 +1,11 @@
-"""Rewrites a message's layout so that each value follows its label, and drops page furniture."""
+"""Rewrites a message's layout so that each value follows its label, and drops boilerplate."""
 
 import re
 
 COLUMN_LABEL = re.compile(
     r"(?:[a-z.' ]{0,25}\b)?(?:number|no\.?|#|id|date|delivery|arrival|eta|total|status|carrier"
     r"|qty|quantity|item|items|description|product|price|sku|method|service|weight|pieces|order"
-    r"|tracking|pro|shipper|via|placed|window|to|on|by)s? ?#?:?",
+    r"|tracking|pro|shipper|via|placed|window|estimate|to|on|by)s? ?#?:?",
     re.IGNORECASE,
 )
 PROGRESS_STEP = (
@@ -29,16 +29,22 @@ TRAILER_HEADING = re.compile(
     r"|customers (?:who|also)|(?:frequently|often) bought|related (?:items|products)"
     r"|(?:top )?picks for you|complete (?:the look|your (?:project|room|look))|more to "
     r"(?:love|explore)"
+    r"|(?:keep|continue) shopping for|buy it again|deals (?:related to|for you)"
+    r"|don't forget (?:the|these)"
     r"|inspired by your|frequently asked questions|terms (?:and|&) conditions apply)",
     re.IGNORECASE | re.MULTILINE,
 )
 MIN_CONTENT_LENGTH = 80
 
 
-def simplify_layout(text: str) -> str:
+def remove_trailer(text: str) -> str:
+    """Returns `text` up to its recommendations or general terms."""
     trailer = TRAILER_HEADING.search(text, MIN_CONTENT_LENGTH)
-    content = text[: trailer.start()] if trailer else text
-    content = PROGRESS_BAR.sub(_keep_delivery_date, NUMBERED_STEP.sub("", content))
+    return text[: trailer.start()] if trailer else text
+
+
+def simplify_layout(text: str) -> str:
+    content = PROGRESS_BAR.sub(_keep_delivery_date, NUMBERED_STEP.sub("", remove_trailer(text)))
     return "\n".join(_pair_columns([line.split("\t") for line in content.splitlines() if line]))
 
 

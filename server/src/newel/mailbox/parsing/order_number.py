@@ -9,14 +9,14 @@ NUMBER = r"(?P<number>(?=[A-Z0-9./-]{0,20}\d)[A-Z0-9][A-Z0-9]*(?:[-/][A-Z0-9]+){
 NUMBER_WORD = r"(?:number|num\b\.?|no\b\.?|nr\b\.?|id\b|ref(?:erence)?\b\.?|#)"
 # After "number", "#" or a colon the value may be on the next line; a bare "order" is also a verb.
 SEPARATOR = (
-    rf"(?:(?:\(s\))? ?\(?{NUMBER_WORD}(?:\(s\)|s)?(?: is)?[ :#.-]{{0,4}}\n?[#( ]{{0,2}}"
+    rf"(?:(?:\(s\))? ?\(?{NUMBER_WORD}(?:\(s\)|s\b)?(?: is)?[ :#.-]{{0,4}}\n?[#( ]{{0,2}}"
     r"| ?[:-] ?\n?#? ?|\n# ?| \(?#? ?|(?<=^order)\n)"
 )
 # In order of preference.
 LABELS = (
     r"(?<!purchase )order(?: confirmation| acknowledge?ment| confirmed| received| update)?",
     r"confirmation|\bS\.?O\.?(?= ?(?:#|n))|purchase",
-    r"receipt|invoice|purchase order|\bP\.?O\.?(?= ?(?:#|n|:))",
+    r"receipt|invoice|purchase order|\bP\.?O\.?(?= ?(?:#|n|:|\d))",
 )
 PATTERNS = tuple(
     re.compile(rf"\b(?:{label}){SEPARATOR}{NUMBER}(?![\w%@]|[.,:]\d)", re.IGNORECASE | re.MULTILINE)
@@ -24,6 +24,7 @@ PATTERNS = tuple(
 )
 REFERENCE_NUMBER = re.compile(rf"\b(?:reference|ref\b\.?){SEPARATOR}{NUMBER}", re.IGNORECASE)
 SUBJECT_NUMBER = re.compile(rf"\b(?:order|purchase)\b.{{0,60}}[#(] ?{NUMBER}", re.IGNORECASE)
+SALES_ORDER_NUMBER = re.compile(r"\b(?P<number>(?:SO|ORD)-?\d{4,12})\b")
 PURCHASE = re.compile(r"\b(?:order|purchase)\b", re.IGNORECASE)
 NOT_A_NUMBER = re.compile(
     r"\d{1,2}[-/]\d{1,2}(?:[-/]\d{2,4})?|20\d\d-\d\d-\d\d|(?:1-)?8\d\d-\d{3}-\d{4}"
@@ -40,6 +41,7 @@ def find_order_number(document: Document) -> str | None:
         (PATTERNS[0], document.subject),
         (PATTERNS[0], document.text),
         (SUBJECT_NUMBER, document.subject),
+        (SALES_ORDER_NUMBER, document.full_text),
         *((pattern, document.full_text) for pattern in PATTERNS[1:]),
     ]
     # A carrier's reference is the shipper's own code, which the user has never seen.

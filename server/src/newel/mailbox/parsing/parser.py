@@ -16,7 +16,7 @@ from newel.mailbox.parsing.mime import (
     read_sent_at,
 )
 from newel.mailbox.parsing.order_number import find_order_number
-from newel.mailbox.parsing.relevance import is_about_own_order, is_other_kind_of_mail
+from newel.mailbox.parsing.relevance import is_about_own_order, is_other_kind_of_mail, is_refund
 from newel.mailbox.parsing.schema_org import extract_from_markup
 from newel.mailbox.parsing.status import find_hinted_status, find_stated_status
 from newel.mailbox.parsing.tracking_number import find_tracking_number
@@ -48,13 +48,13 @@ def parse_mail(raw: bytes, received_at: datetime) -> ParsedMail:
         message = attached
 
     documents = [unwrap_forwards(document) for document in read_documents(message, sent_at)]
-    extraction = _extract([replace(d, text=simplify_layout(d.text)) for d in documents])
+    extraction = _extract_fields([replace(d, text=simplify_layout(d.text)) for d in documents])
     if not documents[0].text and extraction.status is None:
         raise UnreadableMailError("Message has no text or HTML body")
     return ParsedMail(from_address, documents[0], extraction)
 
 
-def _extract(documents: list[Document]) -> Extraction:
+def _extract_fields(documents: list[Document]) -> Extraction:
     """Takes each field from the markup, or else from the first rendering that has it."""
     primary = documents[0]
     if is_other_kind_of_mail(primary):
@@ -69,8 +69,10 @@ def _extract(documents: list[Document]) -> Extraction:
         return Extraction()
 
     status = _find_status(documents, markup.status, has_tracking_number=bool(tracking_number))
+    if is_refund(primary) and status is not OrderStatus.CANCELLED:
+        status = None
     estimate = None
-    if status not in (OrderStatus.DELIVERED, OrderStatus.CANCELLED):
+    if status not in (OrderStatus.DELIVERED, OrderStatus.CANCELLED) and not is_refund(primary):
         estimates = (find_delivery_estimate(d, status or OrderStatus.ORDERED) for d in documents)
         estimate = _get_first(markup.delivery_estimate, *estimates)
     if status is None and order_number and estimate:

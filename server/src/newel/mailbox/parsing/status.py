@@ -7,19 +7,22 @@ from datetime import date
 from newel.mailbox.parsing.dates import find_dates
 from newel.mailbox.parsing.forwards import REPLY_PREFIX
 from newel.mailbox.parsing.plain_text import split_sentences
-from newel.mailbox.parsing.status_phrases import (
+from newel.mailbox.parsing.status_phrases import HINTS, STATEMENTS
+from newel.mailbox.parsing.status_qualifiers import (
+    AFTER_DELIVERY,
+    AWAITING_HANDOVER,
     CONDITION,
     EARLIER_DATE,
-    HINTS,
+    HANDOVER,
     INTERMEDIATE_LOCATION,
     NEGATION_OR_MODAL,
     OTHER_SUBJECT,
-    STATEMENTS,
 )
 from newel.mailbox.parsing.types import Document, OrderStatus
 
 MAX_SENTENCE_COUNT = 150
 MAX_SENTENCE_LENGTH = 400
+OPENING_LENGTH = 700
 
 CLAUSE_BREAK = re.compile(r"[;!]|,? (?:but|so|however|because)\b| - ", re.IGNORECASE)
 SUBCLAUSE_BREAK = re.compile(r",| and | it(?= $)", re.IGNORECASE)
@@ -31,19 +34,49 @@ APPOINTMENT = re.compile(r"\b(?:appointment|delivery (?:date|window|slot))\b", r
 
 def find_stated_status(document: Document) -> OrderStatus | None:
     """Returns the status that the subject states, or else the one that the body states."""
-    sent_on = document.sent_at.date()
-    # A reply keeps the subject of the message that it answers.
-    subjects = [] if REPLY_PREFIX.match(document.subject) else [document.subject]
-    subject_status = next(_find_statuses(subjects, STATEMENTS, sent_on), None)
-    if subject_status:
-        return subject_status
+    status = _find_subject_status(document) or _find_body_status(document)
+    if status is OrderStatus.SHIPPED and _is_running_late(document):
+        return OrderStatus.DELAYED
+    if status is OrderStatus.DELIVERED and not _is_handed_over(document):
+        return OrderStatus.SHIPPED
+    return status
 
-    statuses = list(_find_statuses(_list_sentences(document), STATEMENTS, sent_on))
+
+def _is_running_late(document: Document) -> bool:
+    """Whether a subject such as "Now arriving tomorrow" announces a delay that the body states."""
+    has_revised_date = bool(HINTS[OrderStatus.DELAYED].search(document.subject))
+    return has_revised_date and _find_body_status(document) is OrderStatus.DELAYED
+
+
+def _is_handed_over(document: Document) -> bool:
+    """Whether the user has the goods. "Has arrived" alone may mean at the store."""
+    text = document.full_text
+    if awaiting := AWAITING_HANDOVER.search(text, 0, OPENING_LENGTH):
+        return bool(HANDOVER.search(text, 0, awaiting.start()))
+    return bool(HANDOVER.search(text) or AFTER_DELIVERY.search(text, 0, OPENING_LENGTH))
+
+
+def _find_subject_status(document: Document) -> OrderStatus | None:
+    # A reply keeps the subject of the message that it answers.
+    if REPLY_PREFIX.match(document.subject):
+        return None
+    sentences = split_sentences(document.subject)
+    return _choose_status(list(_find_statuses(sentences, STATEMENTS, document.sent_at.date())))
+
+
+def _find_body_status(document: Document) -> OrderStatus | None:
+    sentences = _list_sentences(document)
+    statuses = list(_find_statuses(sentences, STATEMENTS, document.sent_at.date()))
+    is_only_ordered = all(status is OrderStatus.ORDERED for status in statuses)
+    if is_only_ordered and find_hinted_status(document) is OrderStatus.DELAYED:
+        return OrderStatus.DELAYED
+    return _choose_status(statuses)
+
+
+def _choose_status(statuses: list[OrderStatus]) -> OrderStatus | None:
     # Any notice may recall that the order was placed, and a delay notice that it was shipped.
     later_statuses = [status for status in statuses if status is not OrderStatus.ORDERED]
     if later_statuses[:1] == [OrderStatus.SHIPPED] and OrderStatus.DELAYED in later_statuses:
-        return OrderStatus.DELAYED
-    if not later_statuses and find_hinted_status(document) is OrderStatus.DELAYED:
         return OrderStatus.DELAYED
     return next(iter(later_statuses or statuses), None)
 

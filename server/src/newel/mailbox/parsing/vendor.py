@@ -39,6 +39,7 @@ NAME_PATTERNS = tuple(
         rf"^(?i:shipper|sender|seller|merchant|retailer|vendor|sold by)(?i: name)?:?\s{NAME}",
         rf"\b{GOODS}(?: (?:number |no\. )?#?[\w-]*\d[\w-]*)? (?i:(?:for you )?from|with"
         rf"|sent by) {NAME}",
+        rf"\b(?i:waybill|tracking) (?i:number |no\. )?\w*\d\w* from {NAME}",
         rf"\b(?i:shopping (?:at|with)|ordering from|choosing|on behalf of) {NAME}",
         rf"\b(?i:your) {NAME} {GOODS}\b",
         rf"^(?i:(?:ship(?:ped)? )?from):?\s{NAME}",
