@@ -90,6 +90,16 @@ describe('layout', () => {
     expect(listNames(parseChecklistCsv(bytes, 'USD'))).toEqual(['Café tile']);
   });
 
+  test('decodes English UTF-8 text that has one multibyte character and no BOM', () => {
+    expect(listNames(parseText('name\r\nTile m²\r\nDumpster'))).toEqual(['Tile m²', 'Dumpster']);
+  });
+
+  test.each([0, 1, 2])('decodes dense UTF-8 text at byte offset %d', offset => {
+    const names = ['x'.repeat(offset + 1), ...Array<string>(20).fill('タイル'.repeat(20))];
+
+    expect(listNames(parseText(['name', ...names].join('\n')))).toEqual(names);
+  });
+
   test('decodes Windows-1252 characters that are far into the file and far apart', () => {
     const filler = 'Wall paint,1\r\n'.repeat(1000);
     const bytes = encode(
