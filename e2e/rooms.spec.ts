@@ -62,7 +62,13 @@ async function fillFields(page: Page, valuesByLabel: Record<string, string>): Pr
 }
 
 test('applies 2 gallons to the chosen paint item', async ({ page, device }) => {
-  const paint = { calcKind: 'paint', calcSurface: 'walls', quantity: 9, unit: 'gal' } as const;
+  const paint = {
+    calcKind: 'paint',
+    calcSurface: 'walls',
+    quantity: 9,
+    unit: 'gal',
+    isQuantityManual: true,
+  } as const;
   const user = await createKitchenUser([
     { ...paint, name: 'Primer', coatCount: 1 },
     { ...paint, name: 'Wall paint' },

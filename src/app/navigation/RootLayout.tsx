@@ -9,6 +9,7 @@ import { useEntitlementSync, usePaywallOnRefusal } from '@/features/plans';
 import { useProposalNotifications } from '@/features/proposals';
 import { useRecallNotifications } from '@/features/recalls';
 import { ReminderNotifications } from '@/features/reminders';
+import { useQuantityRecalculation } from '@/features/rooms';
 import { useIsSignedIn } from '@/shared/sync';
 
 import { useIncomingLinks } from './useIncomingLinks';
@@ -22,6 +23,7 @@ function SignedInEffects(): ReactNode {
   useHomeQueryCleanup();
   useProposalNotifications();
   useBudgetAlerts();
+  useQuantityRecalculation();
   useRecallNotifications();
   return (
     <>

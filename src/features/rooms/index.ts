@@ -8,6 +8,7 @@ export {
   getDefaultCalculatorInputs,
 } from './domain/itemQuantity';
 export { computeFloorArea, UNMEASURED_ROOM } from './domain/roomAreas';
+export { useQuantityRecalculation } from './hooks/useQuantityRecalculation';
 export { useSortedRooms } from './hooks/useSortedRooms';
 export { useUnitsChange } from './hooks/useUnitsChange';
 export { default as roomsStrings } from './locales/en.json';

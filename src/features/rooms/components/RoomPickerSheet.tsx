@@ -25,9 +25,6 @@ export function RoomPickerSheet({
   const format = useFormatters();
   const rooms = useSortedRooms();
   const creationSheet = useDisclosure();
-  if (creationSheet.isOpen) {
-    return <MeasurementSheet onCreated={onSelect} onClose={onClose} />;
-  }
 
   const roomOptions = rooms.map((room): Choice<string | null> => {
     const areaSqFt = computeFloorArea(room);
@@ -45,12 +42,18 @@ export function RoomPickerSheet({
       onChange={onSelect}
       onClose={onClose}
       footer={
-        <Button
-          variant="secondary"
-          icon={Plus}
-          label={t('picker.add')}
-          onPress={creationSheet.open}
-        />
+        <>
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label={t('picker.add')}
+            onPress={creationSheet.open}
+          />
+          {/* Nested, because iOS cannot present a modal while its sibling is being dismissed. */}
+          {creationSheet.isOpen && (
+            <MeasurementSheet onCreated={onSelect} onClose={creationSheet.close} />
+          )}
+        </>
       }
     />
   );

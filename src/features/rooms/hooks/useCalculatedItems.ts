@@ -1,31 +1,15 @@
 import { useMemo } from 'react';
 
-import { isProjectOpen } from '@/features/schedule';
-import type { Item, Project } from '@/shared/domain/entities';
 import { isProjectEditable, useActiveHome, useRows } from '@/shared/sync';
 
-import { hasCalculator } from '../domain/linkedItems';
+import { selectCalculatedItems, type CalculatedItems } from '../domain/calculatedItems';
 
-export interface CalculatedItems {
-  /** The open projects that the user may edit. */
-  projects: readonly Project[];
-  /** The items of `projects` that have a calculator, by name. */
-  items: readonly Item[];
-}
-
-/** Finished and read-only projects are left out, so nothing in this feature rewrites them. */
 export function useCalculatedItems(): CalculatedItems {
   const home = useActiveHome();
-  const allProjects = useRows('project');
-  const allItems = useRows('item');
-  return useMemo(() => {
-    const projects = allProjects.filter(
-      project => isProjectOpen(project) && isProjectEditable(home, project.id),
-    );
-    const projectIds = new Set(projects.map(project => project.id));
-    const items = allItems
-      .filter(item => hasCalculator(item) && projectIds.has(item.projectId))
-      .sort((first, second) => first.name.localeCompare(second.name));
-    return { projects, items };
-  }, [allItems, allProjects, home]);
+  const projects = useRows('project');
+  const items = useRows('item');
+  return useMemo(
+    () => selectCalculatedItems(projects, items, projectId => isProjectEditable(home, projectId)),
+    [home, items, projects],
+  );
 }

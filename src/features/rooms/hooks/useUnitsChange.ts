@@ -1,9 +1,8 @@
 import { updateRow } from '@/shared/domain/changes';
 import { useCommit, useHomeReader } from '@/shared/sync';
 
-import { buildRecalculation } from '../application/buildRecalculation';
+import { buildHomeRecalculation } from '../application/buildRecalculation';
 import type { HomeUnits } from '../domain/measurements';
-import { UNMEASURED_ROOM } from '../domain/roomAreas';
 import { useCalculatedItems } from './useCalculatedItems';
 
 /**
@@ -14,11 +13,6 @@ export function useUnitsChange(homeId: string): (units: HomeUnits) => Promise<bo
   const reader = useHomeReader();
   const commit = useCommit();
   const { items } = useCalculatedItems();
-  return units => {
-    const itemChanges = items.flatMap(item => {
-      const room = item.roomId ? reader.getRow('room', item.roomId) : undefined;
-      return buildRecalculation(room ?? UNMEASURED_ROOM, [item], units);
-    });
-    return commit([updateRow('home', homeId, { units }), ...itemChanges]);
-  };
+  return units =>
+    commit([updateRow('home', homeId, { units }), ...buildHomeRecalculation(reader, items, units)]);
 }
