@@ -9,6 +9,11 @@ export const scenes: Scene[] = [
     open: ({ page }) => expect(page.getByRole('heading', { name: 'Order next' })).toBeVisible(),
   },
   {
+    name: 'later-sections',
+    open: ({ page }) =>
+      page.getByRole('heading', { name: 'Around the house' }).scrollIntoViewIfNeeded(),
+  },
+  {
     name: 'no-project',
     isMain: true,
     user: { plan: 'free', home: 'empty' },

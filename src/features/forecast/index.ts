@@ -1,10 +1,10 @@
 import { ForecastPreviewScreen } from './screens/ForecastPreviewScreen';
 import { OrderNextScreen } from './screens/OrderNextScreen';
 
-export { ForecastBanners } from './components/ForecastBanners';
 export { ForecastScheduleTab } from './components/ForecastScheduleTab';
 export { ItemDelayBanner } from './components/ItemDelayBanner';
 export { OrderNextSection } from './components/OrderNextSection';
+export { ProjectForecastBanner } from './components/ProjectForecastBanner';
 export { getExpectedDate, isOnSite } from './domain/arrival';
 export { useIsProjectAtRisk } from './hooks/useProjectForecast';
 export { default as forecastStrings } from './locales/en.json';

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import { PasskeyOffer } from '@/features/auth';
 import { BudgetAlertBanners, ProjectBudgetBar, UpcomingPaymentsSection } from '@/features/budget';
 import { DeliveriesSection } from '@/features/deliveries';
 import { DigestBanner } from '@/features/digest';
-import { ForecastBanners, OrderNextSection } from '@/features/forecast';
+import { OrderNextSection, ProjectForecastBanner } from '@/features/forecast';
 import { ClosingHomeBanner } from '@/features/members';
 import { LapseBanner } from '@/features/plans';
 import { PastProjectsSection, ProjectTile } from '@/features/projects';
@@ -18,6 +18,10 @@ import { useOverview } from '../hooks/useOverview';
 import { NoProjectState } from './NoProjectState';
 import { ShortcutsButton } from './ShortcutsButton';
 
+/**
+ * Only access, safety and the first project's forecast come before the first project card, so that
+ * it stays in view. Every other notice follows the content that it is about.
+ */
 export function OverviewBody(): ReactNode {
   const { openProjects, editableProjects, hasPastProjects, canEdit, refresh } = useOverview();
   const hasOpenProjects = openProjects.length > 0;
@@ -27,26 +31,31 @@ export function OverviewBody(): ReactNode {
     <>
       <ScrollBody hasFloatingButton={hasShortcuts} onRefresh={refresh}>
         <ClosingHomeBanner />
-        <RecallBanners />
         <LapseBanner />
-        <BudgetAlertBanners />
-        <ForecastBanners />
-        <ReminderBanners />
-        <DigestBanner />
+        <RecallBanners />
         {openProjects.map(project => (
-          <ProjectTile key={project.id} project={project}>
-            <ProjectBudgetBar project={project} />
-          </ProjectTile>
+          <Fragment key={project.id}>
+            <ProjectForecastBanner
+              projectId={project.id}
+              projectName={openProjects.length > 1 ? project.name : undefined}
+            />
+            <ProjectTile project={project}>
+              <ProjectBudgetBar project={project} />
+            </ProjectTile>
+          </Fragment>
         ))}
-        <PendingProposals />
+        <BudgetAlertBanners />
         {hasOpenProjects ? (
           <OrderNextSection />
         ) : (
           <NoProjectState hasPastProjects={hasPastProjects} />
         )}
+        <PendingProposals />
+        <DigestBanner />
+        <DeliveriesSection />
         <DueTodosSection />
         <UpcomingPaymentsSection />
-        <DeliveriesSection />
+        <ReminderBanners />
         <AroundTheHouseSection />
         <PasskeyOffer />
         <PastProjectsSection />

@@ -9,7 +9,7 @@ import { Banner, Button, ButtonRow } from '@/shared/ui';
 import { useRemovableLag } from '../hooks/useRemovableLag';
 
 export function EarlyArrivalBanner({ projectId }: { projectId: string }): ReactNode {
-  const { t } = useTranslation('forecast');
+  const { t } = useTranslation(['forecast', 'common']);
   const format = useFormatters();
   const offer = useRemovableLag(projectId);
   if (!offer) return null;
@@ -19,7 +19,10 @@ export function EarlyArrivalBanner({ projectId }: { projectId: string }): ReactN
     <Banner
       tone="success"
       icon={FastForward}
-      title={t('early.title', { phase: phase.name, days: t('dayCount', { count: dayCount }) })}
+      title={t('early.title', {
+        phase: phase.name,
+        days: t('common:dayCount', { count: dayCount }),
+      })}
       message={t('early.message', { effect: offer.effectText })}
     >
       <ButtonRow>

@@ -19,7 +19,7 @@ export function FinishComparison({
   revised,
   isProjectPostponed,
 }: FinishComparisonProps): ReactNode {
-  const { t } = useTranslation('forecast');
+  const { t } = useTranslation(['forecast', 'common']);
   const format = useFormatters();
   const count = countDaysBetween(planned.finishDate, revised.finishDate);
   return (
@@ -40,7 +40,10 @@ export function FinishComparison({
         </View>
         <View className="pb-1">
           {count > 0 ? (
-            <Badge tone="warning" label={t('preview.later', { days: t('dayCount', { count }) })} />
+            <Badge
+              tone="warning"
+              label={t('preview.later', { days: t('common:dayCount', { count }) })}
+            />
           ) : (
             <Badge tone="success" label={t('preview.sameDay')} />
           )}

@@ -17,9 +17,9 @@ interface DelayText {
 }
 
 export function useDelayText(): DelayText {
-  const { t } = useTranslation('forecast');
+  const { t } = useTranslation(['forecast', 'common']);
   const format = useFormatters();
-  const formatDays = (count: number): string => t('dayCount', { count });
+  const formatDays = (count: number): string => t('common:dayCount', { count });
 
   return {
     formatDays,

@@ -12,7 +12,7 @@ interface OrderNextText {
 }
 
 export function useOrderNextText(shouldNameProject: boolean): OrderNextText {
-  const { t } = useTranslation('forecast');
+  const { t } = useTranslation(['forecast', 'common']);
   const format = useFormatters();
 
   return {
@@ -29,7 +29,7 @@ export function useOrderNextText(shouldNameProject: boolean): OrderNextText {
           return t('orderNext.cost.deadline', { date: format.date(waitingCost.lastSafeDate) });
         case 'finishDelay':
           return t('orderNext.cost.finishDelay', {
-            days: t('dayCount', { count: waitingCost.dayCount }),
+            days: t('common:dayCount', { count: waitingCost.dayCount }),
           });
         default:
           return t(`orderNext.cost.${waitingCost.kind}`);

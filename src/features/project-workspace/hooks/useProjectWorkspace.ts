@@ -33,19 +33,23 @@ export function useProjectWorkspace({ projectId, tab }: ProjectRouteParams): Pro
   const activityAction = useActivityAction(projectId);
   const calendarActions = useCalendarExportActions(projectId);
   const transferActions = useChecklistTransferActions(projectId);
+  // `tab` can come from a link, so it may name no tab.
+  const selectedTab = PROJECT_TAB_NAMES.find(name => name === tab) ?? 'schedule';
+  const actionsByTab: Partial<Record<ProjectTabName, MenuAction[]>> = {
+    schedule: calendarActions,
+    checklist: transferActions,
+  };
 
   return {
     project: useRow('project', projectId),
     tabs: PROJECT_TAB_NAMES.map(name => ({ value: name, label: t(`tabs.${name}`) })),
-    // `tab` can come from a link, so it may name no tab.
-    selectedTab: PROJECT_TAB_NAMES.find(name => name === tab) ?? 'schedule',
+    selectedTab,
     selectTab: name => navigation.dispatch(CommonActions.setParams({ tab: name })),
     menuActions: [
+      ...(actionsByTab[selectedTab] ?? []),
       ...completionActions,
       ...inviteActions,
       activityAction,
-      ...calendarActions,
-      ...transferActions,
     ],
   };
 }

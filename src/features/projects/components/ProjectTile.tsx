@@ -3,6 +3,7 @@ import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { RowSyncMarker } from '@/features/sync-status';
 import { TEMPLATE_APPEARANCES } from '@/features/templates';
 import type { Phase, Project } from '@/shared/domain/entities';
 import { Badge, Card, IconTile, Text, useTextMinWidth } from '@/shared/ui';
@@ -44,6 +45,7 @@ export function ProjectTile({ project, onPress, children }: ProjectTileProps): R
               </Text>
               <Text variant="secondary">{dateText}</Text>
             </View>
+            <RowSyncMarker rowId={project.id} />
             <Badge {...badge} />
           </View>
         </View>

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useIsProjectAtRisk } from '@/features/forecast';
-import { type DatedPhase, isProjectOpen, useSchedule } from '@/features/schedule';
+import { type DatedPhase, useSchedule } from '@/features/schedule';
 import type { Project } from '@/shared/domain/entities';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useToday } from '@/shared/ports';
+import { useActiveHome } from '@/shared/sync';
 import type { BadgeProps } from '@/shared/ui';
 
 import { PROJECT_STATUS_TONES } from '../components/projectAppearance';
@@ -22,6 +23,7 @@ export function useProjectTile(project: Project): ProjectTileModel {
   const { t } = useTranslation('projects');
   const format = useFormatters();
   const schedule = useSchedule(project.id);
+  const isContractor = useActiveHome()?.role === 'contractor';
   const isAtRisk = useIsProjectAtRisk(project.id);
   const { dayNumber, dayCount, currentPhase, nextPhase, donePhaseCount } = computeProjectProgress(
     schedule,
@@ -29,6 +31,16 @@ export function useProjectTile(project: Project): ProjectTileModel {
   );
   const { phases } = schedule;
   const dates = { start: format.date(schedule.startDate), end: format.date(schedule.finishDate) };
+
+  const getBadge = (): BadgeProps => {
+    // A contractor receives no items, so their device cannot forecast the finish.
+    if (isContractor && project.status === 'active') {
+      return { label: t('inProgress'), tone: 'info' };
+    }
+    return isAtRisk && !isContractor
+      ? { label: t('atRisk'), tone: 'warning' }
+      : { label: t(`status.${project.status}`), tone: PROJECT_STATUS_TONES[project.status] };
+  };
 
   const getDateText = (): string => {
     if (dayNumber < 1) {
@@ -49,10 +61,7 @@ export function useProjectTile(project: Project): ProjectTileModel {
   };
 
   return {
-    badge:
-      isProjectOpen(project) && isAtRisk
-        ? { label: t('atRisk'), tone: 'warning' }
-        : { label: t(`status.${project.status}`), tone: PROJECT_STATUS_TONES[project.status] },
+    badge: getBadge(),
     dateText: getDateText(),
     currentPhaseText: getCurrentPhaseText(),
     nextPhaseText: nextPhase

@@ -27,7 +27,7 @@ export function PhasePanel({
   note,
   onChangeDuration,
 }: PhasePanelProps): ReactNode {
-  const { t } = useTranslation('schedule');
+  const { t } = useTranslation(['schedule', 'common']);
   const actions = usePhaseActions(editor, phase);
   const { name } = phase;
   const { durationDays } = (preview && findPhase(preview, phase.id)) ?? phase;
@@ -79,7 +79,7 @@ export function PhasePanel({
         <Stepper
           label={t('panel.duration', { name })}
           value={durationDays}
-          valueText={t('dayCount', { count: durationDays })}
+          valueText={t('common:dayCount', { count: durationDays })}
           {...DURATION_LIMITS}
           onChange={onChangeDuration}
         />

@@ -13,7 +13,7 @@ interface ScheduleSummaryProps {
 }
 
 export function ScheduleSummary({ schedule, onEditStart }: ScheduleSummaryProps): ReactNode {
-  const { t } = useTranslation('schedule');
+  const { t } = useTranslation(['schedule', 'common']);
   const format = useFormatters();
   const { startDate, finishDate } = schedule;
   const count = countDaysInRange({ startDate, endDate: finishDate });
@@ -28,7 +28,7 @@ export function ScheduleSummary({ schedule, onEditStart }: ScheduleSummaryProps)
             onPress: onEditStart,
           },
           { label: t('summary.finish'), value: format.date(finishDate) },
-          { label: t('summary.length'), value: t('dayCount', { count }) },
+          { label: t('summary.length'), value: t('common:dayCount', { count }) },
         ]}
       />
     </CardList>

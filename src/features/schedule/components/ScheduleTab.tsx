@@ -37,13 +37,13 @@ export function ScheduleTab({ projectId, header, annotatePhases }: ScheduleTabPr
         {header}
         {firstPhase ? (
           <>
-            <ScheduleSummary schedule={shownSchedule} onEditStart={selection && startSheet.open} />
             <PhaseTimeline
               schedule={shownSchedule}
               baseline={editor.schedule}
               annotations={annotations}
               selection={selection}
             />
+            <ScheduleSummary schedule={shownSchedule} onEditStart={selection && startSheet.open} />
             {addButton && <Button variant="secondary" {...addButton} />}
           </>
         ) : (

@@ -34,7 +34,7 @@ export function DurationHandle({
   onPreview,
   onChange,
 }: DurationHandleProps): ReactNode {
-  const { t } = useTranslation('schedule');
+  const { t } = useTranslation(['schedule', 'common']);
   const isPressed = useSharedValue(false);
   // The preview changes both props during a drag, so it measures from their values at its start.
   const origin = useSharedValue({ durationDays, pointsPerDay });
@@ -86,7 +86,7 @@ export function DurationHandle({
         aria-valuemin={MIN_DURATION_DAYS}
         aria-valuemax={MAX_DURATION_DAYS}
         aria-valuenow={durationDays}
-        aria-valuetext={t('dayCount', { count: durationDays })}
+        aria-valuetext={t('common:dayCount', { count: durationDays })}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
           onChange(durationDays + (nativeEvent.actionName === 'increment' ? 1 : -1))

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { RowSyncMarker } from '@/features/sync-status';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { Badge, Icon, Text, type IconComponent } from '@/shared/ui';
 
@@ -43,7 +44,7 @@ export function PhaseRow({
   isSelected,
   onPress,
 }: PhaseRowProps): ReactNode {
-  const { t } = useTranslation('schedule');
+  const { t } = useTranslation(['schedule', 'common']);
   const format = useFormatters();
   const span = getSpan(scale, phase);
   const baselineSpan = getSpan(scale, baseline);
@@ -69,6 +70,7 @@ export function PhaseRow({
             {phase.name}
           </Text>
           {warning && <Icon icon={warning.icon} color="warning" size={16} />}
+          <RowSyncMarker rowId={phase.id} />
         </View>
         <Text variant="secondary" color={isMoved ? 'info' : undefined} className={backgroundClass}>
           {dates}
@@ -86,7 +88,7 @@ export function PhaseRow({
         <PhaseBar span={span} className={warning ? 'bg-highlight' : statusBarClass} />
         {isSelected && (
           <BarCaption span={span} hasHandle>
-            <Badge tone="info" label={t('dayCount', { count: phase.durationDays })} />
+            <Badge tone="info" label={t('common:dayCount', { count: phase.durationDays })} />
           </BarCaption>
         )}
         {!isSelected && note !== undefined && (
