@@ -37,7 +37,7 @@ test('a shortfall adds a replacement with its own order-by date', async ({ page,
   await openCheckIn(device);
 
   await page.getByRole('textbox', { name: 'Damaged' }).fill('3');
-  await expect(page.getByText('Still needed: 3 each')).toBeVisible();
+  await expect(page.getByText('Still needed: 3 pieces')).toBeVisible();
   await page.getByRole('button', { name: 'Check in', exact: true }).click();
 
   await expect(

@@ -33,6 +33,7 @@ export {
 export { ITEM_CATEGORIES, ITEM_STATUSES } from './domain/itemOptions';
 export { isInTransit } from './domain/itemSignal';
 export { canHavePaintColor, NO_PAINT, type PaintFields } from './domain/paintColor';
+export { DEFAULT_UNIT, isImpliedQuantity } from './domain/quantityUnits';
 export { searchItems } from './domain/searchItems';
 export { useItemActions } from './hooks/useItemActions';
 export { useCategoryChoices, useRoomChoices } from './hooks/useItemChoices';

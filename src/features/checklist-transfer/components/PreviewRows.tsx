@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ChecklistCsvError } from '@/features/checklist';
+import { useQuantityFormatter, type ChecklistCsvError } from '@/features/checklist';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { type Choice, ChoiceRow, ListRow, OptionRow } from '@/shared/ui';
 
@@ -66,9 +66,10 @@ export function UnknownNameRow({ kind, reference, draft }: UnknownNameRowProps):
 export function SelectableRow({ row, draft }: { row: PreviewRow; draft: ImportDraft }): ReactNode {
   const { t } = useTranslation('checklist');
   const format = useFormatters();
-  const { name, quantity, unit, estCost, status, phase, room } = row.values;
+  const formatQuantity = useQuantityFormatter();
+  const { name, estCost, status, phase, room } = row.values;
   const details = [
-    `${format.number(quantity, 3)} ${unit}`,
+    formatQuantity(row.values),
     estCost > 0 && format.money(estCost),
     status !== 'to_order' && t(`status.${status}`),
     phase,

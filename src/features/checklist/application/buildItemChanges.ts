@@ -18,14 +18,17 @@ export function buildItemCreation(itemId: string, fields: NewItemFields): Change
   });
 }
 
-/** Leaving `to_order` records `today` as the order date, and returning to it clears the date. */
+/**
+ * Leaving `to_order` records `today` as the order date. Returning to it clears that date and the
+ * delivery estimate, which would otherwise be forecast as the arrival of the next order.
+ */
 export function buildItemStatusChange(
   item: Pick<Item, 'id' | 'orderDate'>,
   status: Item['status'],
   today: CalendarDate,
 ): Change<'item'> {
   if (status === 'to_order') {
-    return updateRow('item', item.id, { status, orderDate: null });
+    return updateRow('item', item.id, { status, orderDate: null, deliveryEstimate: null });
   }
   return updateRow('item', item.id, item.orderDate ? { status } : { status, orderDate: today });
 }

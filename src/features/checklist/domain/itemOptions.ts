@@ -22,3 +22,15 @@ export const ITEM_CATEGORIES: readonly Item['category'][] = [
   'lumber',
   'other',
 ];
+
+const APPLIANCE_CATEGORIES: readonly Item['category'][] = [
+  'appliance',
+  'electrical',
+  'fixture',
+  'plumbing',
+  'other',
+];
+
+export function canBeAppliance(item: Pick<Item, 'category' | 'isAppliance'>): boolean {
+  return item.isAppliance || APPLIANCE_CATEGORIES.includes(item.category);
+}

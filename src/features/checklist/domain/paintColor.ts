@@ -21,8 +21,12 @@ export const NO_PAINT: PaintFields = {
 
 const PAINTED_CATEGORIES: readonly Item['category'][] = ['paint', 'cabinetry', 'lumber', 'other'];
 
-export function canHavePaintColor(item: Pick<Item, 'category' | 'paintColor'>): boolean {
-  return item.paintColor !== null || PAINTED_CATEGORIES.includes(item.category);
+export function canHavePaintColor(
+  item: Pick<Item, 'category' | 'isAppliance' | 'paintColor'>,
+): boolean {
+  return (
+    item.paintColor !== null || (!item.isAppliance && PAINTED_CATEGORIES.includes(item.category))
+  );
 }
 
 /** Returns `#RRGGBB` for six hex digits with an optional `#`, and null for any other `text`. */

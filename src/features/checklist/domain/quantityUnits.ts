@@ -1,12 +1,12 @@
-import type { Home } from '@/shared/domain/entities';
+import type { Home, Item } from '@/shared/domain/entities';
 
 export const DEFAULT_UNIT = 'each';
 
 const COUNTABLE_UNITS = [
   ['bag', 'bags'],
   ['box', 'boxes'],
+  ['each', 'each'],
   ['kit', 'kits'],
-  ['lot', 'lots'],
   ['pack', 'packs'],
   ['roll', 'rolls'],
   ['set', 'sets'],
@@ -23,6 +23,8 @@ const SINGULAR_BY_UNIT = new Map<string, CountableUnit>(
   ]),
 );
 
+const IMPLIED_UNITS = new Set<CountableUnit | undefined>(['each', 'kit', 'set']);
+
 export const SUGGESTED_UNITS: Record<Home['units'], readonly string[]> = {
   imperial: [DEFAULT_UNIT, 'set', 'box', 'sq ft', 'ft', 'gal'],
   metric: [DEFAULT_UNIT, 'set', 'box', 'm²', 'm', 'L'],
@@ -31,4 +33,9 @@ export const SUGGESTED_UNITS: Record<Home['units'], readonly string[]> = {
 /** Returns the singular form of a unit that has plural strings, and undefined for any other. */
 export function findCountableUnit(unit: string): CountableUnit | undefined {
   return SINGULAR_BY_UNIT.get(unit.toLowerCase());
+}
+
+/** One piece or one set is what an item's name already implies, so summaries leave it out. */
+export function isImpliedQuantity({ quantity, unit }: Pick<Item, 'quantity' | 'unit'>): boolean {
+  return quantity === 1 && IMPLIED_UNITS.has(findCountableUnit(unit));
 }

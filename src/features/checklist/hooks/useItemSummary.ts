@@ -4,9 +4,10 @@ import type { Item } from '@/shared/domain/entities';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 
 import { isInTransit } from '../domain/itemSignal';
+import { isImpliedQuantity } from '../domain/quantityUnits';
 import { useQuantityFormatter } from './useQuantityFormatter';
 
-/** Returns the quantity and the most useful other fact: arrival, paint color or cost. */
+/** Returns the quantity, or the category of a single item, then its arrival, paint color or cost. */
 export function useItemSummary(item: Item): string {
   const { t } = useTranslation('checklist');
   const format = useFormatters();
@@ -18,5 +19,6 @@ export function useItemSummary(item: Item): string {
       ? t('row.arrives', { day: format.relativeDay(item.deliveryEstimate) })
       : null;
   const detail = arrival ?? item.paintColor ?? (cost > 0 ? format.money(cost) : null);
-  return [formatQuantity(item), detail].filter(Boolean).join(' · ');
+  const subject = isImpliedQuantity(item) ? t(`category.${item.category}`) : formatQuantity(item);
+  return [subject, detail].filter(Boolean).join(' · ');
 }

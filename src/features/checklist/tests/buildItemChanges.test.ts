@@ -47,6 +47,14 @@ describe('buildItemStatusChange', () => {
 
     expect(edited?.orderDate).toBeNull();
   });
+
+  it('clears the delivery estimate on a return to to_order', () => {
+    const edited = editItem({ status: 'shipped', deliveryEstimate: '2026-09-20' }, item =>
+      buildItemStatusChange(item, 'to_order', TODAY),
+    );
+
+    expect(edited?.deliveryEstimate).toBeNull();
+  });
 });
 
 describe('buildItemCategoryChange', () => {

@@ -18,12 +18,19 @@ describe('ItemHeading', () => {
   it.each([
     [1, 'boxes', '1 box'],
     [7, 'box', '7 boxes'],
+    [3, 'each', '3 pieces'],
     [11.15, 'm²', '11.15 m²'],
     [0, 'gal', 'Not measured yet'],
   ])('formats %d %s as "%s"', async (quantity, unit, expected) => {
     await renderWithItems(<ItemHeading itemId={itemId} />, [{ ...CABINETS, quantity, unit }]);
 
     expect(screen.getByText(`Cabinetry · ${expected}`)).toBeOnTheScreen();
+  });
+
+  it.each(['each', 'set'])('leaves out a quantity of 1 with the unit "%s"', async unit => {
+    await renderWithItems(<ItemHeading itemId={itemId} />, [{ ...CABINETS, quantity: 1, unit }]);
+
+    expect(screen.getByText('Cabinetry')).toBeOnTheScreen();
   });
 });
 
@@ -99,7 +106,7 @@ describe('ItemDetailsSection', () => {
 
     pressButton('Save');
 
-    await screen.findByText('14 each');
+    await screen.findByText('14 pieces');
     expect(device.reader.getRow('item', itemId)?.isQuantityManual).toBe(true);
   });
 
@@ -116,6 +123,18 @@ describe('ItemDetailsSection', () => {
 
 describe('ItemProductSection', () => {
   const section = <ItemProductSection itemId={itemId} />;
+
+  it('offers no paint color for an appliance', async () => {
+    await renderWithItems(section, [{ ...CABINETS, category: 'other', isAppliance: true }]);
+
+    expect(screen.queryByText('Paint color')).toBeNull();
+  });
+
+  it('offers no appliance switch for a building material', async () => {
+    await renderWithItems(section, [{ ...CABINETS, category: 'tile' }]);
+
+    expect(screen.queryByText('Appliance')).toBeNull();
+  });
 
   it('counts a warranty duration from the order date', async () => {
     await renderWithItems(section, [{ ...CABINETS, status: 'ordered', orderDate: '2026-09-03' }]);

@@ -3,7 +3,7 @@ import PackageX from 'lucide-react-native/icons/package-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CATEGORY_ICONS, useQuantityFormatter } from '@/features/checklist';
+import { CATEGORY_ICONS, DEFAULT_UNIT, useQuantityFormatter } from '@/features/checklist';
 import { FileAttachments } from '@/features/files';
 import type { Item } from '@/shared/domain/entities';
 import { useIsProjectEditable } from '@/shared/sync';
@@ -34,7 +34,10 @@ export function CheckInForm({ item }: { item: Item }): ReactNode {
   const damagedField = useFormField(control, 'damagedQuantity');
   const deadlineField = useFormField(control, 'returnDeadline');
   const replaceField = useFormField(control, 'shouldReplace');
-  const quantityProps = { suffix: item.unit, decimalCount: QUANTITY_DECIMALS };
+  const quantityProps = {
+    suffix: item.unit === DEFAULT_UNIT ? undefined : item.unit,
+    decimalCount: QUANTITY_DECIMALS,
+  };
 
   return (
     <>

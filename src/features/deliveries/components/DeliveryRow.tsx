@@ -3,7 +3,12 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isInTransit, ItemRow, useQuantityFormatter } from '@/features/checklist';
+import {
+  isImpliedQuantity,
+  isInTransit,
+  ItemRow,
+  useQuantityFormatter,
+} from '@/features/checklist';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useIsProjectEditable } from '@/shared/sync';
 import { IconButton, type Tone } from '@/shared/ui';
@@ -31,12 +36,13 @@ export function DeliveryRow({
   const canCheckIn = useIsProjectEditable(item.projectId) && isInTransit(item);
   const { tone, dateKey } = GROUP_APPEARANCE[group];
   const dateText = date && t(dateKey, { date: format.relativeDay(date) });
+  const quantityText = dateText && isImpliedQuantity(item) ? null : formatQuantity(item);
 
   return (
     <ItemRow
       item={item}
       tone={tone}
-      subtitle={[dateText, formatQuantity(item)].filter(Boolean).join(' · ')}
+      subtitle={[dateText, quantityText].filter(Boolean).join(' · ')}
       trailing={null}
       trailingControl={
         canCheckIn && (

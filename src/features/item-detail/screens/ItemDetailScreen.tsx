@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ItemCostSection } from '@/features/budget';
 import {
@@ -23,20 +23,24 @@ import { MenuButton, MissingRowScreen, Screen, ScrollBody, StackHeader } from '@
 
 import { NextStepFooter } from '../components/NextStepFooter';
 
+/** The scroll offset, in points, at which the first line of the item's name leaves the screen. */
+const HEADING_OFFSET = 44;
+
 export function ItemDetailScreen({ route }: StaticScreenProps<{ itemId: string }>): ReactNode {
   const { itemId } = route.params;
   const navigation = useNavigation();
   const item = useRow('item', itemId);
   const menuActions = useItemMenuActions(itemId, navigation.goBack);
+  const [isHeadingVisible, setIsHeadingVisible] = useState(true);
   if (!item) return <MissingRowScreen />;
 
   return (
     <Screen>
-      <StackHeader>
+      <StackHeader title={isHeadingVisible ? undefined : item.name}>
         <MenuButton title={item.name} actions={menuActions} />
       </StackHeader>
       <SyncIndicator />
-      <ScrollBody>
+      <ScrollBody onScrollOffsetChange={offset => setIsHeadingVisible(offset < HEADING_OFFSET)}>
         <ItemHeading itemId={itemId} />
         <ItemStatusStepper itemId={itemId} />
         <RecallAlert product={item} />

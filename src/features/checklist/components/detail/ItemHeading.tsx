@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useRow } from '@/shared/sync';
 import { IconButton, NameSheet, Text, useDisclosure } from '@/shared/ui';
 
+import { isImpliedQuantity } from '../../domain/quantityUnits';
 import { type ItemSectionProps, useItemEditor } from '../../hooks/useItemEditor';
 import { useQuantityFormatter } from '../../hooks/useQuantityFormatter';
 
@@ -19,7 +20,8 @@ export function ItemHeading({ itemId }: ItemSectionProps): ReactNode {
     return null;
   }
   const { item, isReadOnly, updateItem } = editor;
-  const facts = [room?.name, t(`category.${item.category}`), formatQuantity(item)];
+  const quantity = isImpliedQuantity(item) ? null : formatQuantity(item);
+  const facts = [room?.name, t(`category.${item.category}`), quantity];
 
   return (
     <View className="flex-row items-start gap-2">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList, Section, SwitchRow } from '@/shared/ui';
 
+import { canBeAppliance } from '../../domain/itemOptions';
 import { canHavePaintColor } from '../../domain/paintColor';
 import { type ItemSectionProps, useItemEditor } from '../../hooks/useItemEditor';
 import { PaintColorRow } from '../editors/PaintColorRow';
@@ -29,17 +30,17 @@ export function ItemProductSection({ itemId }: ItemSectionProps): ReactNode {
           isReadOnly={isReadOnly}
           onChange={warrantyUntil => updateItem({ warrantyUntil })}
         />
+        {canBeAppliance(item) && (
+          <SwitchRow
+            label={t('product.isAppliance')}
+            description={t('product.isApplianceDescription')}
+            value={item.isAppliance}
+            isDisabled={isReadOnly}
+            onChange={isAppliance => updateItem({ isAppliance })}
+          />
+        )}
         {(item.category !== 'paint' || item.isAppliance) && (
-          <>
-            <SwitchRow
-              label={t('product.isAppliance')}
-              description={t('product.isApplianceDescription')}
-              value={item.isAppliance}
-              isDisabled={isReadOnly}
-              onChange={isAppliance => updateItem({ isAppliance })}
-            />
-            <ProductIdentityRows value={item} isReadOnly={isReadOnly} onSave={updateItem} />
-          </>
+          <ProductIdentityRows value={item} isReadOnly={isReadOnly} onSave={updateItem} />
         )}
       </CardList>
     </Section>

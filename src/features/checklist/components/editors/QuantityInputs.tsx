@@ -35,6 +35,7 @@ export function QuantityInputs({ quantityField, unitField }: QuantityInputsProps
         {SUGGESTED_UNITS[units].map(unit => (
           <Chip
             key={unit}
+            kind="filter"
             label={unit}
             isSelected={unit === unitField.value}
             onPress={() => unitField.onChange(unit)}
