@@ -4,9 +4,10 @@ import { updateRow } from '@/shared/domain/changes';
 import { toMilliunits } from '@/shared/domain/money';
 
 import { createEntitlement } from '../dev/billing.fake';
-import { buildExpenseCreation, buildSecondProject, openBudget } from './support/budget';
+import { buildExpenseCreation, buildSecondProject } from './support/budget';
 import { expect, test, type TestUser } from './support/fixtures';
-import { openChecklist, openItem } from './support/planning';
+import { openItem } from './support/planning';
+import { openProjectTab } from './support/projectTabs';
 import { createUserWithProject, TODAY } from './support/smallProject';
 
 const MILLISECONDS_PER_YEAR = 31_536_000_000;
@@ -47,7 +48,7 @@ function listShownLinks(page: Page): Promise<(string | undefined)[]> {
 test('passing the total raises one alert', async ({ page, device }) => {
   const user = await createUserNearBudget();
   await device.launch(user, { today: TODAY });
-  await openBudget(page);
+  await openProjectTab(page, 'Budget');
 
   await addExpense(page, '200');
 
@@ -76,7 +77,7 @@ test('with notifications denied, the alert is a banner only', async ({ page, dev
   const user = await createUserNearBudget();
   await user.home.commit([buildExpenseCreation(user.getId('project'), 100)]);
   await device.launch(user, { today: TODAY, notificationPermission: 'denied' });
-  await openBudget(page);
+  await openProjectTab(page, 'Budget');
 
   await addExpense(page, '0.01');
 
@@ -86,7 +87,7 @@ test('with notifications denied, the alert is a banner only', async ({ page, dev
 
 test('a deposit splits a price into spent and still to pay', async ({ page, device }) => {
   await device.launch(await createUserWithProject({}), { today: TODAY });
-  await openChecklist(page);
+  await openProjectTab(page, 'Checklist');
   await openItem(page, 'Shaker cabinets');
 
   await pressButton(page, 'Price: Add');
@@ -101,7 +102,7 @@ test('a deposit splits a price into spent and still to pay', async ({ page, devi
 test('a scheduled labor payment is marked paid from the budget', async ({ page, device }) => {
   const user = await createUserNearBudget();
   await device.launch(user, { today: TODAY });
-  await openBudget(page);
+  await openProjectTab(page, 'Budget');
   await pressButton(page, /^Add labor/);
   await page.getByRole('textbox', { name: 'Job' }).fill('Electrical');
   await pressButton(page, 'Save');
@@ -124,7 +125,7 @@ test('a scheduled labor payment is marked paid from the budget', async ({ page, 
 test('an expense keeps its receipt', async ({ page, device }) => {
   const user = await createUserNearBudget();
   await device.launch(user, { today: TODAY });
-  await openBudget(page);
+  await openProjectTab(page, 'Budget');
   await pressButton(page, /^Structural repair/);
 
   await pressButton(page, 'Add a receipt');
@@ -153,7 +154,7 @@ test('a second project on the free plan opens the paywall', async ({ page, devic
 
 test('after a purchase, priced items are marked paid in one step', async ({ page, device }) => {
   await device.launch(await createFreeUser());
-  await openBudget(page);
+  await openProjectTab(page, 'Budget');
 
   await pressButton(page, 'See Newel Plus');
   await pressButton(page, 'Subscribe');
@@ -165,7 +166,7 @@ test('after a purchase, priced items are marked paid in one step', async ({ page
 
 test('a restored purchase unlocks the budget', async ({ page, device }) => {
   await device.launch(await createFreeUser());
-  await openBudget(page);
+  await openProjectTab(page, 'Budget');
   await pressButton(page, 'See Newel Plus');
   const entitlement = createEntitlement('paid_yearly', Date.now() + MILLISECONDS_PER_YEAR);
   await device.updateSettings({ entitlement });
@@ -178,7 +179,7 @@ test('a restored purchase unlocks the budget', async ({ page, device }) => {
 test('an edit refused for the plan is saved after the upgrade', async ({ page, device }) => {
   const user = await createUserNearBudget();
   await device.launch(user);
-  await openBudget(page);
+  await openProjectTab(page, 'Budget');
   await device.goOffline();
   await addExpense(page, '25');
   await user.setPlan('lapsed');
@@ -195,7 +196,7 @@ test('after a lapse, the budget is readable and not editable', async ({ page, de
   await user.setPlan('lapsed');
   await device.launch(user, { today: TODAY });
 
-  await openBudget(page);
+  await openProjectTab(page, 'Budget');
 
   await expect(page.getByRole('img', { name: /99% spent/ })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Add expense' })).toBeHidden();
@@ -210,7 +211,7 @@ test('after a lapse, the owner chooses the editable project', async ({ page, dev
   await pressButton(page, 'Choose project');
   await page.getByRole('radio', { name: 'Guest bathroom' }).click();
   await page.getByText(/^You can edit this project now/).waitFor();
-  await openBudget(page);
+  await openProjectTab(page, 'Budget');
 
   await expect(page.getByText('This project is read-only')).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { createRow } from '@/shared/domain/changes';
 
 import type { Device } from './support/device';
 import { expect, test, type TestUser } from './support/fixtures';
-import { openKitchenTab } from './support/projectTabs';
+import { openProjectTab } from './support/projectTabs';
 import { createUserWithProject, TODAY } from './support/smallProject';
 
 async function createUserWithNote(body: string): Promise<TestUser> {
@@ -16,7 +16,7 @@ async function createUserWithNote(body: string): Promise<TestUser> {
 
 async function openNote(device: Device, user: TestUser): Promise<void> {
   await device.launch(user);
-  await openKitchenTab(device.page, 'Notes');
+  await openProjectTab(device.page, 'Notes');
   await device.page.getByRole('button', { name: /^Tile/ }).click();
 }
 
@@ -39,7 +39,7 @@ async function submitText(page: Page, label: string, text: string): Promise<void
 test('subtasks count toward their to-do and reach the server', async ({ page, device }) => {
   const user = await createUserWithProject({});
   await device.launch(user);
-  await openKitchenTab(page, 'To-dos');
+  await openProjectTab(page, 'To-dos');
 
   await submitText(page, 'New to-do', 'Inspection');
   await page.getByRole('button', { name: 'Add a subtask to Inspection' }).click();
@@ -62,7 +62,7 @@ test('subtasks count toward their to-do and reach the server', async ({ page, de
 
 test('a to-do that gets a due date shows on the dashboard', async ({ page, device }) => {
   await device.launch(await createUserWithProject({}), { today: TODAY });
-  await openKitchenTab(page, 'To-dos');
+  await openProjectTab(page, 'To-dos');
   await submitText(page, 'New to-do', 'Inspection');
 
   await page.getByRole('button', { name: /^Inspection/ }).click();
@@ -78,7 +78,7 @@ test('a to-do that gets a due date shows on the dashboard', async ({ page, devic
 test('a new note is formatted, and saved on leaving', async ({ page, device }) => {
   const user = await createUserWithProject({});
   await device.launch(user);
-  await openKitchenTab(page, 'Notes');
+  await openProjectTab(page, 'Notes');
 
   await page.getByRole('button', { name: 'Write a note' }).click();
   await page.getByRole('textbox', { name: 'Note text' }).pressSequentially('Grout is ');

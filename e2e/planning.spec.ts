@@ -6,7 +6,8 @@ import { createId } from '@/shared/domain/ids';
 import { HomeClient } from '../dev/accounts/homeClient';
 import { dragPhaseDuration, getPhaseRow } from './support/dragPhaseDuration';
 import { createEmail, createUser, expect, readSignInCode, test } from './support/fixtures';
-import { createKitchenProject, findItemRow, openChecklist, openItem } from './support/planning';
+import { createKitchenProject, findItemRow, openItem } from './support/planning';
+import { openProjectTab } from './support/projectTabs';
 
 const TODAY = '2026-08-01';
 
@@ -30,6 +31,20 @@ test('a new user signs in, creates a home and gets a kitchen plan', async ({ pag
   await expect(getPhaseRow(page, 'Demolition')).toContainText('Oct 1 – 4');
   await page.getByRole('tab', { name: 'Checklist' }).click();
   await expect(page.getByRole('radio', { name: 'All 42' })).toBeVisible();
+});
+
+test('Create Home leads to a scheduled checklist in 4 taps, with no typing', async ({
+  page,
+  device,
+}) => {
+  await device.launch(await createUser({ plan: 'free', home: 'none' }), { today: TODAY });
+
+  await page.getByRole('button', { name: 'Create home' }).click();
+  await page.getByRole('button', { name: 'New project' }).click();
+  await page.getByRole('button', { name: 'Create project' }).click();
+  await page.getByRole('tab', { name: 'Checklist' }).click();
+
+  await expect(page.getByText('starts Aug 1', { exact: true })).toBeVisible();
 });
 
 // The first case spans a daylight-saving change in each of the three zones.
@@ -93,7 +108,7 @@ test('an offline edit survives a restart and reaches a second device', async ({
   await expect(page.getByText('Dumpster marked as ordered')).toBeVisible();
 
   await device.restart();
-  await openChecklist(page);
+  await openProjectTab(page, 'Checklist');
   await expect(await findItemRow(page, 'Dumpster')).toHaveAccessibleName(/Waiting to sync Ordered/);
   expect((await readDumpster())?.status).toBe('to_order');
   await device.goOnline();
@@ -101,7 +116,7 @@ test('an offline edit survives a restart and reaches a second device', async ({
   const secondDevice = await createDevice();
   await secondDevice.launch(null, { today: TODAY });
   await signIn(secondDevice.page, user.email);
-  await openChecklist(secondDevice.page);
+  await openProjectTab(secondDevice.page, 'Checklist');
   await expect(await findItemRow(secondDevice.page, 'Dumpster')).toContainText('Ordered');
 });
 

@@ -1,14 +1,15 @@
 import { updateRow } from '@/shared/domain/changes';
 import { toMilliunits } from '@/shared/domain/money';
 
-import { buildExpenseCreation, buildSecondProject, openBudget } from '../support/budget';
+import { buildExpenseCreation, buildSecondProject } from '../support/budget';
 import { createKitchenProject } from '../support/planning';
+import { openProjectTab } from '../support/projectTabs';
 import type { Scene, SceneContext } from '../support/scene';
 
 /** Opens the kitchen's budget, then presses the first button that matches each name in turn. */
 function createBudgetPath(...buttonNames: (string | RegExp)[]): Scene['open'] {
   return async ({ page }) => {
-    await openBudget(page);
+    await openProjectTab(page, 'Budget');
     for (const name of buttonNames) {
       await page.getByRole('button', { name, exact: true }).first().click();
     }
@@ -28,14 +29,14 @@ export const scenes: Scene[] = [
     name: 'payments',
     isMain: true,
     async open({ page }) {
-      await openBudget(page);
+      await openProjectTab(page, 'Budget');
       await page.getByRole('button', { name: 'See all expenses' }).scrollIntoViewIfNeeded();
     },
   },
   {
     name: 'labor-and-setup',
     async open({ page }) {
-      await openBudget(page);
+      await openProjectTab(page, 'Budget');
       await page.getByRole('button', { name: /^Professionals/ }).scrollIntoViewIfNeeded();
     },
   },

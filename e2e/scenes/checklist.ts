@@ -1,14 +1,15 @@
 import { toCalendarDate } from '@/shared/domain/calendarDate';
 import { createRow, deleteRow, updateRow } from '@/shared/domain/changes';
 
-import { findItemRow, openChecklist, openItem } from '../support/planning';
+import { findItemRow, openItem } from '../support/planning';
+import { openProjectTab } from '../support/projectTabs';
 import type { Scene } from '../support/scene';
 
 function createItemScene(name: string, itemName: string, buttonName?: RegExp): Scene {
   return {
     name,
     async open({ page }) {
-      await openChecklist(page);
+      await openProjectTab(page, 'Checklist');
       await openItem(page, itemName);
       if (buttonName) {
         await page.getByRole('button', { name: buttonName }).click();
@@ -21,14 +22,14 @@ function createFilterScene(name: string, filterName: RegExp): Scene {
   return {
     name,
     async open({ page }) {
-      await openChecklist(page);
+      await openProjectTab(page, 'Checklist');
       await page.getByRole('radio', { name: filterName }).click();
     },
   };
 }
 
 export const scenes: Scene[] = [
-  { name: 'list', isMain: true, open: ({ page }) => openChecklist(page) },
+  { name: 'list', isMain: true, open: ({ page }) => openProjectTab(page, 'Checklist') },
   { ...createFilterScene('to-order', /^To order/), isMain: true },
   {
     ...createFilterScene('empty-filter', /^Shipped/),
@@ -49,12 +50,12 @@ export const scenes: Scene[] = [
       );
       await home.commit(items.map(item => deleteRow('item', item.id)));
     },
-    open: ({ page }) => openChecklist(page),
+    open: ({ page }) => openProjectTab(page, 'Checklist'),
   },
   {
     name: 'pending-edit',
     async open({ page, device }) {
-      await openChecklist(page);
+      await openProjectTab(page, 'Checklist');
       await device.goOffline();
       await (await findItemRow(page, 'Recessed light trims')).click({ delay: 800 });
       await page.getByRole('button', { name: 'Mark as ordered' }).click();
@@ -75,19 +76,19 @@ export const scenes: Scene[] = [
       ]);
       await setPlan('lapsed');
     },
-    open: ({ page }) => openChecklist(page, 'Basement finish'),
+    open: ({ page }) => openProjectTab(page, 'Checklist', 'Basement finish'),
   },
   {
     name: 'row-menu',
     async open({ page }) {
-      await openChecklist(page);
+      await openProjectTab(page, 'Checklist');
       await (await findItemRow(page, 'Wall paint')).click({ delay: 800 });
     },
   },
   {
     name: 'add-item',
     async open({ page }) {
-      await openChecklist(page);
+      await openProjectTab(page, 'Checklist');
       await page.getByRole('button', { name: 'Add item' }).click();
     },
   },
@@ -96,7 +97,7 @@ export const scenes: Scene[] = [
   {
     name: 'item-product',
     async open({ page }) {
-      await openChecklist(page);
+      await openProjectTab(page, 'Checklist');
       await openItem(page, 'Induction range');
       await page.getByRole('button', { name: /^Serial number/ }).scrollIntoViewIfNeeded();
     },

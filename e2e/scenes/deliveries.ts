@@ -7,14 +7,9 @@ async function openDeliveries({ page }: SceneContext): Promise<void> {
   await page.getByRole('heading', { name: 'Later' }).waitFor();
 }
 
-async function openCheckIn(context: SceneContext): Promise<void> {
+async function enterShortfall(context: SceneContext): Promise<void> {
   await openDeliveries(context);
   await context.page.getByRole('button', { name: 'Check in Shaker cabinets' }).click();
-  await context.page.getByRole('textbox', { name: 'Received' }).waitFor();
-}
-
-async function enterShortfall(context: SceneContext): Promise<void> {
-  await openCheckIn(context);
   await context.page.getByRole('textbox', { name: 'Received' }).fill('12');
   await context.page.getByRole('textbox', { name: 'Damaged' }).fill('1');
 }
@@ -30,7 +25,6 @@ export const scenes: Scene[] = [
       await context.page.getByText('Nothing on its way').waitFor();
     },
   },
-  { name: 'check-in', open: openCheckIn },
   { name: 'check-in-shortfall', isMain: true, open: enterShortfall },
   {
     name: 'checked-in-item',

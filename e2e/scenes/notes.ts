@@ -1,12 +1,12 @@
 import { deleteRow, updateRow } from '@/shared/domain/changes';
 
-import { openKitchenTab } from '../support/projectTabs';
+import { openProjectTab } from '../support/projectTabs';
 import type { Scene, SceneContext } from '../support/scene';
 import type { TestUser } from '../support/users';
 
 function openNotes(...buttonNames: RegExp[]): Scene['open'] {
   return async ({ page }: SceneContext) => {
-    await openKitchenTab(page, 'Notes');
+    await openProjectTab(page, 'Notes');
     for (const name of buttonNames) {
       await page.getByRole('button', { name }).click();
     }

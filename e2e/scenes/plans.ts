@@ -1,10 +1,10 @@
-import { openBudget } from '../support/budget';
+import { openProjectTab } from '../support/projectTabs';
 import type { Scene, SceneContext } from '../support/scene';
 
 const LAPSED_USER = { plan: 'lapsed' } as const;
 
 async function openBudgetPaywall({ page }: SceneContext): Promise<void> {
-  await openBudget(page);
+  await openProjectTab(page, 'Budget');
   await page.getByRole('button', { name: /^The budget is read-only/ }).click();
   await page.getByRole('button', { name: 'Subscribe' }).waitFor();
 }

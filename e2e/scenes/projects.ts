@@ -1,6 +1,6 @@
 import { createRow } from '@/shared/domain/changes';
 
-import { openChecklist } from '../support/planning';
+import { openProjectTab } from '../support/projectTabs';
 import type { Scene, SceneContext } from '../support/scene';
 import type { TestUser } from '../support/users';
 
@@ -22,7 +22,7 @@ async function openNewProject({ page }: SceneContext): Promise<void> {
 }
 
 async function openMenu({ page }: SceneContext): Promise<void> {
-  await openChecklist(page);
+  await openProjectTab(page, 'Checklist');
   await page.getByRole('button', { name: 'More actions' }).click();
 }
 

@@ -1,10 +1,10 @@
 import { deleteRow } from '@/shared/domain/changes';
 
-import { openKitchenTab } from '../support/projectTabs';
+import { openProjectTab } from '../support/projectTabs';
 import type { Scene, SceneContext } from '../support/scene';
 
 async function openTodos({ page }: SceneContext): Promise<void> {
-  await openKitchenTab(page, 'To-dos');
+  await openProjectTab(page, 'To-dos');
   await page.getByRole('textbox', { name: 'New to-do' }).waitFor();
 }
 

@@ -17,12 +17,6 @@ export async function createKitchenProject(device: Device, startDate: CalendarDa
   await page.getByRole('tab', { name: 'Schedule' }).waitFor();
 }
 
-/** Starts on the dashboard. */
-export async function openChecklist(page: Page, projectName = 'Kitchen remodel'): Promise<void> {
-  await page.getByRole('button', { name: new RegExp(`^${projectName}`) }).click();
-  await page.getByRole('tab', { name: 'Checklist' }).click();
-}
-
 /** Scrolls the virtualized checklist down until it renders the item's row. */
 export async function findItemRow(page: Page, itemName: string): Promise<Locator> {
   const row = page.getByRole('button', { name: new RegExp(`^${itemName}`) });

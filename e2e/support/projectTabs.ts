@@ -1,10 +1,17 @@
 import type { Page } from '@playwright/test';
 
-/** Opens a tab of the kitchen project from the dashboard. */
-export async function openKitchenTab(page: Page, tabName: string): Promise<void> {
+type ProjectTabLabel = 'Schedule' | 'Checklist' | 'Budget' | 'To-dos' | 'Notes' | 'Files';
+
+/** Starts on the dashboard. */
+export async function openProjectTab(
+  page: Page,
+  tabLabel: ProjectTabLabel,
+  projectName = 'Kitchen remodel',
+): Promise<void> {
+  // The lookahead excludes budget alerts, whose titles also start with the project's name.
   await page
-    .getByRole('button', { name: /^Kitchen remodel(?! is | has )/ })
+    .getByRole('button', { name: new RegExp(`^${projectName}(?! is | has )`) })
     .first()
     .click();
-  await page.getByRole('tab', { name: tabName }).click();
+  await page.getByRole('tab', { name: tabLabel }).click();
 }
