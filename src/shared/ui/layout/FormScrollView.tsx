@@ -13,7 +13,7 @@ import { InputGroupContext } from '../fields/inputGroup';
 const FIELD_MARGIN = 36;
 
 /** A scroll view whose text fields share a focus order and stay visible when the keyboard opens. */
-export function FormScrollView({ children, ...scrollProps }: ScrollViewProps): ReactNode {
+export function FormScrollView({ children, onScroll, ...scrollProps }: ScrollViewProps): ReactNode {
   const [inputs] = useState(() => new Set<TextInput>());
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -37,6 +37,7 @@ export function FormScrollView({ children, ...scrollProps }: ScrollViewProps): R
       scrollEventThrottle={16}
       onScroll={event => {
         scrollOffset.current = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
       }}
       onLayout={scrollToFocusedInput}
       {...scrollProps}

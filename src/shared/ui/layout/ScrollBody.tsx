@@ -11,6 +11,8 @@ interface ScrollBodyProps {
   children: ReactNode;
   hasFloatingButton?: boolean;
   onRefresh?: () => Promise<unknown>;
+  /** Receives the vertical offset in points. */
+  onScrollOffsetChange?: (offset: number) => void;
 }
 
 /** A screen's scrolling content, with the gutter and a gap between children. */
@@ -18,6 +20,7 @@ export function ScrollBody({
   children,
   hasFloatingButton = false,
   onRefresh,
+  onScrollOffsetChange,
 }: ScrollBodyProps): ReactNode {
   const colors = useThemeColors();
   const refresh = usePullToRefresh(onRefresh);
@@ -26,6 +29,7 @@ export function ScrollBody({
     <FormScrollView
       tabIndex={0}
       className="flex-1"
+      onScroll={event => onScrollOffsetChange?.(event.nativeEvent.contentOffset.y)}
       refreshControl={
         onRefresh && <RefreshControl {...refresh} tintColor={colors['muted-foreground']} />
       }
