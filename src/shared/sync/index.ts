@@ -3,7 +3,6 @@ export type { SyncEngine } from './engine/syncEngine';
 export type { SyncEvents } from './engine/syncEvents';
 export { FocusScope, HomeScope, useSyncEngine } from './hooks/runtimeContext';
 export { useCommit } from './hooks/useCommit';
-export type { Commit, CommitOptions } from './hooks/useCommit';
 export {
   isProjectEditable,
   useActiveHome,
@@ -29,7 +28,7 @@ export type { SyncStatus } from './hooks/useSyncStatus';
 export type { HomeDetails } from './local/homeDetails';
 export type { RowSyncState } from './local/records';
 export { resetDownloadedData } from './runtime/resetDownloadedData';
-export { getUserDirectory } from './runtime/userRuntime';
+export { getUserCacheDirectory, getUserDirectory } from './runtime/userRuntime';
 export { useDeviceOnlyRowCount, usePendingEntries, useSyncFailures } from './hooks/useUnsentEdits';
 export type { BlockedGroup } from './local/dependencies';
 export type { OutboxEntry, Refusal, StampedChange } from './local/records';

@@ -71,6 +71,7 @@ export class UserRuntime {
   async eraseServerData(): Promise<void> {
     await this.queryCache.erase();
     await this.engine.data.stores.replica.clear();
+    await this.services.localFiles.remove(getUserCacheDirectory(this.user.id));
   }
 
   /** Removes what only this device has. Call `stop` first. */
@@ -120,4 +121,9 @@ export class UserRuntime {
 /** The `localFiles` directory for a user's files. It is erased with their unsent edits. */
 export function getUserDirectory(userId: string): string {
   return `users/${userId}`;
+}
+
+/** The `localFiles` directory for copies of what the server has. It is erased on sign-out. */
+export function getUserCacheDirectory(userId: string): string {
+  return `${getUserDirectory(userId)}/cache`;
 }

@@ -1,5 +1,6 @@
 import { createRow } from '@/shared/domain/changes';
 
+import { getUserCacheDirectory } from '../runtime/userRuntime';
 import {
   buildRow,
   commitOffline,
@@ -106,6 +107,16 @@ describe('sign-out', () => {
     await device.runtime.signOut();
 
     expect(await replica.getAllKeys()).toEqual([]);
+  });
+
+  it('removes downloaded files', async () => {
+    const device = await startTestDevice();
+    const path = `${getUserCacheDirectory(TEST_USER_ID)}/receipt.pdf`;
+    await device.services.localFiles.write(path, 'receipt');
+
+    await device.runtime.signOut();
+
+    expect(await device.services.localFiles.exists(path)).toBe(false);
   });
 
   it('keeps pending edits for the next sign-in', async () => {
