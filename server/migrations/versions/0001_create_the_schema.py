@@ -432,6 +432,7 @@ def upgrade() -> None:
         sa.Column("mime", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column("has_thumbnail", sa.Boolean(), nullable=False),
+        sa.Column("was_plan_paid", sa.Boolean(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(
             ["home_id"], ["home.id"], name=op.f("upload_home_id_fkey"), ondelete="CASCADE"

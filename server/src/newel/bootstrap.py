@@ -10,7 +10,6 @@ import newel.metadata  # noqa: F401  Foreign keys resolve only once every table 
 from newel.activity import observers as activity
 from newel.context import AppContext
 from newel.database import create_engine
-from newel.files import observers as files
 from newel.homes import observers as homes
 from newel.ports import Ports
 from newel.proposals import observers as proposals
@@ -23,7 +22,6 @@ REDIS_TIMEOUT_SECONDS = 2
 OBSERVERS = [
     *homes.OBSERVERS,
     *activity.OBSERVERS,
-    *files.OBSERVERS,
     *proposals.OBSERVERS,
     *push.OBSERVERS,
     *recalls.OBSERVERS,

@@ -13,6 +13,8 @@ from newel.adapters.s3_storage import S3Storage
 from newel.files.models import MAX_UPLOAD_BYTES
 from tests.files.client import PDF, add_file, request_url
 
+pytestmark = pytest.mark.xdist_group("s3")
+
 
 @pytest.fixture(scope="module")
 def endpoint_url():

@@ -60,4 +60,6 @@ class Upload(TableModel, table=True):
     mime: str
     size_bytes: int
     has_thumbnail: bool
+    # Whether the home's owner had a paid plan at the time.
+    was_plan_paid: bool
     created_at: datetime

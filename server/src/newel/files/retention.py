@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import BigInteger, ColumnElement, cast
 from sqlmodel import col, delete, or_, select
 
 from newel.context import AppContext
@@ -32,7 +32,9 @@ async def purge_unused_uploads(context: AppContext) -> None:
 
 def _build_unused_filters(cutoff: datetime) -> list[ColumnElement[bool]]:
     def is_retained(model: type[SyncedRow]) -> ColumnElement[bool]:
-        return or_(col(model.deleted_at).is_(None), col(model.deleted_at) > cutoff)
+        # `deleted_at` is the device's own clock, whereas its timestamp is corrected and clamped.
+        deletion_ms = cast(col(model.timestamps)["deletedAt"].astext, BigInteger)
+        return or_(col(model.deleted_at).is_(None), deletion_ms > int(cutoff.timestamp() * 1000))
 
     files = (
         select(FileDoc.id)

@@ -19,15 +19,16 @@ from newel.files.content import Content, measure_size, prepare_content
 from newel.files.entities import FILE_DOC
 from newel.files.images import THUMBNAIL_MIME
 from newel.files.models import MAX_UPLOAD_BYTES, Upload
-from newel.files.object_keys import get_object_key
+from newel.files.object_keys import get_object_key, get_upload_prefix
 from newel.files.quota import check_quota
 from newel.files.schemas import UploadResult, UploadTarget, Variant
+from newel.homes.models import Home
 from newel.ports import ObjectStorage
 from newel.sync.batch import Batch
 from newel.sync.changes import Actor, Change, update_row
 from newel.sync.entity import Row
 from newel.sync.merge import write_changes
-from newel.transaction import Transaction, open_transaction
+from newel.transaction import Transaction, open_reader, open_transaction
 
 
 async def store_upload(
@@ -48,6 +49,7 @@ async def store_upload(
         upload = await _save_upload(transaction, access, change.values["storage_key"], content)
 
     await _put_objects(context.ports.storage, upload, content)
+    await _delete_objects_if_home_closed(context, upload)
 
     async with open_transaction(context) as transaction:
         access = await load_session_access(transaction, token, target.home_id, should_lock=True)
@@ -97,6 +99,7 @@ async def _save_upload(
         mime=content.mime,
         size_bytes=content.size_bytes,
         has_thumbnail=content.thumbnail is not None,
+        was_plan_paid=access.is_paid,
         created_at=transaction.now,
     )
     return await transaction.session.merge(upload)
@@ -110,3 +113,11 @@ async def _put_objects(storage: ObjectStorage, upload: Upload, content: Content)
         await storage.put_object(
             get_object_key(upload, Variant.THUMBNAIL), content.thumbnail, THUMBNAIL_MIME
         )
+
+
+async def _delete_objects_if_home_closed(context: AppContext, upload: Upload) -> None:
+    """A purge that ran while the objects were being stored did not see them."""
+    async with open_reader(context) as reader:
+        home = await reader.session.get(Home, upload.home_id)
+    if home is None or (home.closes_at is not None and home.closes_at <= reader.now):
+        await context.ports.storage.delete_objects(get_upload_prefix(upload))

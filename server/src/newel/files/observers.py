@@ -1,3 +1,0 @@
-from newel.sync.changes import Observer
-
-OBSERVERS: list[Observer] = []
