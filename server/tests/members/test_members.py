@@ -1,4 +1,5 @@
 from newel.members.models import Role
+from tests.files.client import add_file, request_url
 from tests.support.device import get_error
 from tests.support.members import invite, join_home, list_members, remove_member, transfer_home
 
@@ -91,6 +92,29 @@ async def test_transferred_home_outlives_the_account_of_its_former_owner(
 
     assert (await guest.get_capabilities())["canEdit"]
     assert [row["id"] for row in await guest.list_rows("project")] == [project_id]
+
+
+async def test_files_stay_downloadable_after_the_former_owner_is_purged(owner, guest, run_jobs):
+    _, storage_key = await add_file(owner)
+    await transfer_home(owner, await join_home(owner, guest))
+
+    await owner.client.delete("/me")
+    await run_jobs()
+
+    assert (await request_url(guest, storage_key)).status_code == 200
+
+
+async def test_free_owner_keeps_editing_their_own_project_after_a_transfer(
+    owner, accounts, project_id, clock
+):
+    clock.advance(days=1)
+    new_owner = await accounts.create_owner("free")
+    await new_owner.create_row("project")
+
+    await transfer_home(owner, await join_home(owner, new_owner))
+
+    homes = await new_owner.list_homes()
+    assert [home["capabilities"]["readOnlyProjectIds"] for home in homes] == [[project_id], []]
 
 
 async def test_home_is_not_transferred_to_a_contractor(owner, guest, project_id):

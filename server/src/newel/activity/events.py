@@ -54,8 +54,9 @@ _EXISTENCE_KINDS: dict[Entity, tuple[ActivityKind, ActivityKind, str]] = {
 def iterate_events(write: RowWrite) -> Iterator[ActivityEvent]:
     old, new = write.old, write.new
     if write.entity is DATE_PROPOSAL:
-        kind = ActivityKind(f"proposal_{new['status']}")
-        yield ActivityEvent(kind, new["new_start"], new["new_end"])
+        if old is None or old["status"] != new["status"]:
+            kind = ActivityKind(f"proposal_{new['status']}")
+            yield ActivityEvent(kind, new["new_start"], new["new_end"])
     elif old is None or old["deleted_at"] or new["deleted_at"]:
         yield from _iterate_existence_events(write)
     else:

@@ -18,7 +18,7 @@ from newel.members.schemas import MemberListing
 from newel.proposals.decisions import withdraw_all_proposals
 from newel.transaction import Transaction
 from newel.users.models import User
-from newel.users.service import find_user
+from newel.users.service import find_user, keep_editable_project
 
 
 def build_listing(membership: Membership, display_name: str = "") -> MemberListing:
@@ -80,6 +80,7 @@ async def transfer_home(transaction: Transaction, access: HomeAccess, member_id:
     if new_owner.role != Role.COHOMEOWNER or new_owner.user_id is None:
         raise ConflictError("not_a_cohomeowner", f"member {member_id} is no active co-homeowner")
 
+    await keep_editable_project(transaction, new_owner.user_id)
     await transaction.execute(
         update(Membership)
         .where(col(Membership.home_id) == access.home_id, col(Membership.role) == Role.OWNER)

@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 
+from newel.access.plans import choose_editable_project
 from newel.access.service import list_open_projects
 from newel.errors import NotFoundError
 from newel.homes.models import Home
@@ -46,6 +47,13 @@ async def set_editable_project(transaction: Transaction, user: User, project_id:
         )
     user.editable_project_id = project_id
     await _announce_capabilities(transaction, user)
+
+
+async def keep_editable_project(transaction: Transaction, user_id: UUID) -> None:
+    """Store the current default choice, so that an older project from a transfer does not win."""
+    user = await transaction.session.get_one(User, user_id)
+    open_ids = [project["id"] for project in await list_open_projects(transaction, user_id)]
+    user.editable_project_id = choose_editable_project(open_ids, user.editable_project_id)
 
 
 async def _announce_capabilities(transaction: Transaction, owner: User) -> None:
