@@ -7,6 +7,7 @@ from typing import Annotated
 
 import typer
 from asyncpg import PostgresError
+from pydantic import HttpUrl
 from redis import Redis, RedisError
 from sqlalchemy import make_url
 from sqlalchemy.exc import DBAPIError
@@ -28,6 +29,7 @@ def load_dev_settings() -> DevSettings:
     settings.redis_namespace = database_name
     settings.storage_directory /= database_name
     settings.passkey_extra_origins += settings.preview_origins
+    settings.public_url = settings.public_url or HttpUrl(settings.api_url)
     return settings
 
 

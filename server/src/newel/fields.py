@@ -34,6 +34,13 @@ def check_year(value: DateT) -> DateT:
     return value
 
 
+def refuse_encoded_word(address: str) -> str:
+    # A To header would decode it (RFC 2047), and so name another recipient.
+    if "=?" in address:
+        raise ValueError('an e-mail address must not contain "=?"')
+    return address
+
+
 def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
@@ -45,7 +52,7 @@ Comment = Annotated[str, Field(max_length=MAX_COMMENT_LENGTH, pattern=TEXT_PATTE
 NoteText = Annotated[str, Field(max_length=MAX_NOTE_LENGTH, pattern=TEXT_PATTERN)]
 OptionalNoteText = Annotated[str | None, Field(max_length=MAX_NOTE_LENGTH, pattern=TEXT_PATTERN)]
 OptionalUrl = Annotated[str | None, Field(max_length=MAX_URL_LENGTH, pattern=WEB_URL_PATTERN)]
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower), AfterValidator(refuse_encoded_word)]
 
 Money = Annotated[int, Field(ge=0, le=MAX_MILLIUNITS, sa_type=BigInteger)]
 OptionalMoney = Annotated[int | None, Field(ge=0, le=MAX_MILLIUNITS, sa_type=BigInteger)]

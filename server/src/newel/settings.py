@@ -2,7 +2,7 @@
 
 from typing import TypeVar
 
-from pydantic import NonNegativeInt, PositiveInt, SecretStr, ValidationError
+from pydantic import HttpUrl, NonNegativeInt, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 
@@ -38,6 +38,8 @@ class Settings(ConnectionSettings):
     mail_from: str
     mailbox_domain: str
 
+    # The API's address in e-mailed links. None means `https://<passkey_rp_id>`.
+    public_url: HttpUrl | None = None
     passkey_rp_id: str
     # Origins besides `https://<passkey_rp_id>` and those of the Android certificates.
     passkey_extra_origins: list[str] = []

@@ -7,7 +7,7 @@ from tests.mailbox.client import (
     build_notice,
     build_shipping_notice,
 )
-from tests.mailbox.messages import build_message, load_corpus
+from tests.mailbox.messages import build_forward, build_message, load_corpus
 
 
 async def test_shipping_notice_updates_the_item_with_its_tracking_number(mailbox):
@@ -106,6 +106,22 @@ async def test_mail_from_another_sender_changes_nothing(mailbox):
 
     assert (message["parseStatus"], message["outcome"]) == ("unmatched", "other_sender")
     assert await mailbox.get_item(item_id) == before
+
+
+@pytest.mark.parametrize(
+    ("dmarc_result", "expected_outcome"), [("pass", "updated"), ("fail", "other_sender")]
+)
+async def test_dmarc_result_of_a_gateway_is_honored(
+    mailbox, run_jobs, dmarc_result, expected_outcome
+):
+    await mailbox.create_ordered_item()
+    forward = build_forward(build_shipping_notice(), sender=mailbox.user.email)
+    forward["Authentication-Results"] = f"mx.newel.example; spf=pass; dmarc={dmarc_result}"
+
+    await mailbox.send(forward)
+    await run_jobs()
+
+    assert [message["outcome"] for message in await mailbox.list_messages()] == [expected_outcome]
 
 
 async def test_held_copy_does_not_make_the_users_own_a_duplicate(mailbox):

@@ -7,8 +7,17 @@ from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescap
 
 from newel.context import AppContext
 
+
+def _collapse_whitespace(value: object) -> str:
+    """Keep a user's text on its line, which may be the subject's."""
+    return " ".join(str(value).split())
+
+
 _templates = Environment(
-    loader=PackageLoader("newel.mail"), autoescape=select_autoescape(), undefined=StrictUndefined
+    loader=PackageLoader("newel.mail"),
+    autoescape=select_autoescape(),
+    undefined=StrictUndefined,
+    finalize=_collapse_whitespace,
 )
 
 
@@ -22,7 +31,8 @@ def compose_message(
     message = EmailMessage()
     message["From"] = sender
     message["To"] = recipient
-    message["Subject"] = " ".join(subject.split())
+    # `EmailMessage` would decode an encoded word (RFC 2047), which can hold a line break.
+    message["Subject"] = subject.replace("=?", "= ?")
     message["Date"] = format_datetime(context.ports.clock.get_time())
     message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
     message.set_content(text.lstrip())

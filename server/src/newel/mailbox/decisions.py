@@ -48,8 +48,9 @@ async def confirm_cancellation(
     message = await _begin_decision(transaction, user_id, message_id)
     _require_state(message.outcome is MailOutcome.CANCELLATION_REQUESTED, message, "confirmed")
     items = _select_items(editable_items, item_ids)
+    updates = [(item, build_cancellation_update(item)) for item in items]
     await _delete_matches(transaction, message_id)
-    await record_updates(transaction, message, [(i, build_cancellation_update(i)) for i in items])
+    await record_updates(transaction, message, updates)
     return message
 
 

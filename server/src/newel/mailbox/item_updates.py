@@ -29,7 +29,8 @@ async def apply_message(
     """Match `message` to `items`, whose homes are locked. A cancellation only asks the user."""
     if message.status is OrderStatus.CANCELLED:
         cancellable_items = [item for item in items if build_cancellation_update(item)]
-        await record_updates(transaction, message, [(i, {}) for i in cancellable_items or items])
+        matched_items = cancellable_items or items
+        await record_updates(transaction, message, [(item, {}) for item in matched_items])
         if cancellable_items:
             message.set_outcome(MailOutcome.CANCELLATION_REQUESTED)
         return

@@ -19,12 +19,13 @@ from newel.mailbox.matching import match_items
 from newel.mailbox.models import InboundMessage, MailOutcome, PendingMessage
 from newel.mailbox.parsing.parser import parse_mail
 from newel.mailbox.parsing.types import Document, ParsedMail, UnreadableMailError
+from newel.mailbox.senders import is_sent_by
 from newel.transaction import Transaction, open_transaction
 from newel.users.models import User
 
 logger = structlog.get_logger()
 
-# An attempt that has not finished by now is taken to have died with its worker.
+# An attempt that has not finished by now is assumed to have ended with its worker.
 ATTEMPT_TIMEOUT = timedelta(seconds=20)
 # A message that stops the worker this often is failed, so that it cannot do so forever.
 MAX_ATTEMPT_COUNT = 5
@@ -84,7 +85,7 @@ def _parse_or_none(pending: PendingMessage, message: InboundMessage) -> ParsedMa
 async def _finish_message(
     transaction: Transaction, user_id: UUID, pending: PendingMessage, parsed: ParsedMail | None
 ) -> None:
-    # Locking the homes first also makes one user's messages take turns.
+    # Locking the homes first also serializes the messages of one user.
     editable_items = await list_editable_items(transaction, user_id, should_lock=True)
     message = await transaction.session.get(InboundMessage, pending.id, with_for_update=True)
     if message is None or message.outcome is not MailOutcome.PENDING:
@@ -98,7 +99,7 @@ async def _finish_message(
     _store_parsed_values(message, parsed)
     user = await transaction.session.get_one(User, user_id)
     items = [item for item, _ in editable_items.values()]
-    if user.email not in (parsed.from_address, pending.envelope_sender):
+    if not is_sent_by(user.email, pending, parsed.from_address):
         message.set_outcome(MailOutcome.OTHER_SENDER)
     elif await _is_duplicate(transaction, message):
         message.set_outcome(MailOutcome.DUPLICATE)

@@ -19,8 +19,9 @@ RETENTION_PERIOD = timedelta(days=1)
 
 
 def get_invitations_url(settings: Settings) -> str:
-    """Return the link that opens the app's invitations. The apps claim it on the passkey host."""
-    return f"https://{settings.passkey_rp_id}/invitations"
+    """Return the link that opens the app's invitations, or without the app a page of the API."""
+    base_url = str(settings.public_url or f"https://{settings.passkey_rp_id}")
+    return f"{base_url.rstrip('/')}/invitations"
 
 
 def enqueue_mail(
