@@ -43,7 +43,7 @@ EXPECTATIONS = {
     "project": EntityExpectations(READ_BY_ALL, PAID_HOMEOWNERS, HOMEOWNERS, HOMEOWNERS),
     "phase": VISIBLE,
     "item": PRIVATE,
-    "professional": PRIVATE_PAID,
+    "professional": PRIVATE,
     "laborEntry": PRIVATE_PAID,
     "laborPayment": PRIVATE_PAID,
     "expense": PRIVATE_PAID,

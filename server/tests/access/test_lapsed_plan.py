@@ -99,3 +99,12 @@ async def test_contractor_becomes_read_only(owner, accounts, row_ids):
 
 async def test_profile_shows_the_free_plan(owner, row_ids):
     assert (await owner.client.get("/me")).json()["plan"] == "free"
+
+
+async def test_file_can_be_detached_from_a_read_only_project_that_is_deleted(owner, row_ids):
+    response = await owner.push(
+        build_update("fileDoc", row_ids["fileDoc"], projectId=None),
+        build_deletion("project", row_ids["project"]),
+    )
+
+    assert response.status_code == 200

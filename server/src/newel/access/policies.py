@@ -61,7 +61,7 @@ POLICIES: dict[Entity, Policy] = {
         )
     ),
     ITEM: Policy(),
-    PROFESSIONAL: _BUDGET_POLICY,
+    PROFESSIONAL: Policy(),
     LABOR_ENTRY: _BUDGET_POLICY,
     LABOR_PAYMENT: _BUDGET_POLICY,
     EXPENSE: _BUDGET_POLICY,
@@ -75,7 +75,8 @@ POLICIES: dict[Entity, Policy] = {
     ),
     NOTE: Policy(),
     FILE_DOC: Policy(
-        closing_fields={"archived"},
+        # Deleting a project detaches the receipts that Records keeps.
+        closing_fields={"archived", "project_id"},
         contractor=ContractorGrant(
             _FILE_CONTENT_FIELDS
             | {"project_id", "created_at", "archived", "is_shared_with_contractors", "uploader_id"},
