@@ -11,6 +11,8 @@ from tests.deployment.programs import run_command
 from tests.support.changes import Json
 from tests.support.device import Device
 
+pytestmark = pytest.mark.xdist_group("wheel")
+
 
 @dataclass
 class Restore:

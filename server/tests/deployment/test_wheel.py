@@ -1,12 +1,16 @@
 import json
 from pathlib import Path
 
+import pytest
+
 from newel.recalls.dataset import load_bundled_data_set
 from tests.deployment.programs import run_command, wait_until
 from tests.deployment.stack import APPLE_APP_ID
 from tests.deployment.wheel import SERVER_DIRECTORY
 from tests.mailbox.client import ORDER_NUMBER, TRACKING_NUMBER, build_shipping_notice
 from tests.mailbox.messages import build_forward
+
+pytestmark = pytest.mark.xdist_group("wheel")
 
 
 def list_files(package_directory):

@@ -6,6 +6,8 @@ from tests.deployment.stack import open_stack
 from tests.faults.client import create_load_client
 from tests.faults.scenario import kill_programs_under_load
 
+pytestmark = pytest.mark.xdist_group("faults")
+
 CLIENT_COUNT = 4
 
 

@@ -1,16 +1,12 @@
-from typing import Annotated
-from uuid import UUID
+from fastapi import APIRouter, status
 
-from fastapi import APIRouter, Path, status
-
+from newel.access.dependencies import HomeIdPath
 from newel.auth.dependencies import CurrentUser
 from newel.dependencies import RequestTransaction
 from newel.homes import deletion, service
 from newel.homes.schemas import HomeCreate, HomeListing
 
 router = APIRouter(tags=["homes"])
-
-HomeIdPath = Annotated[UUID, Path(alias="homeId")]
 
 
 @router.get("/homes")

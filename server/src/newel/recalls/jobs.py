@@ -1,8 +1,6 @@
 from uuid import UUID
 
-from arq import cron
-
-from newel.jobs import CronJob, Job, JobContext, get_app_context
+from newel.jobs import CronJob, Job, JobContext, create_cron_job, get_app_context
 from newel.recalls import service
 from newel.transaction import open_transaction
 
@@ -12,9 +10,9 @@ async def check_home_recalls(job_context: JobContext, home_id: UUID) -> None:
         await service.check_home(transaction, home_id)
 
 
-async def enqueue_recall_checks(ctx: JobContext) -> None:
+async def enqueue_recall_checks(job_context: JobContext) -> None:
     """Catch up on what no edit announces: new data, an upgrade, or a job that Redis lost."""
-    context = get_app_context(ctx)
+    context = get_app_context(job_context)
     async with open_transaction(context) as transaction:
         home_ids = await service.list_unchecked_home_ids(transaction)
     for home_id in home_ids:
@@ -28,4 +26,4 @@ async def enqueue_recall_checks(ctx: JobContext) -> None:
 
 
 JOBS: list[Job] = [check_home_recalls, enqueue_recall_checks]
-CRON_JOBS: list[CronJob] = [cron(enqueue_recall_checks, second=0, run_at_startup=True)]
+CRON_JOBS: list[CronJob] = [create_cron_job(enqueue_recall_checks, second=0, run_at_startup=True)]
