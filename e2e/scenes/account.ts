@@ -8,8 +8,16 @@ const user = { home: 'empty' } as const;
 
 export const scenes: Scene[] = [
   {
-    name: 'passkeys',
+    name: 'settings',
     isMain: true,
+    user,
+    async open({ page }) {
+      await openSettings(page);
+      await expect(page.getByRole('button', { name: /^Home name/ })).toBeVisible();
+    },
+  },
+  {
+    name: 'passkeys',
     user,
     async open({ page }) {
       await addVirtualAuthenticator(page);
@@ -30,7 +38,6 @@ export const scenes: Scene[] = [
   },
   {
     name: 'recovery',
-    isMain: true,
     isSignedOut: true,
     async open({ page }) {
       const emailField = page.getByLabel('E-mail address');

@@ -6,6 +6,7 @@ import { createNativeConnectivity } from '@/shared/infrastructure/connectivity';
 import { createNativeCrashReports } from '@/shared/infrastructure/crashReports';
 import { nativeDialogs } from '@/shared/infrastructure/dialogs';
 import { pickDocument } from '@/shared/infrastructure/documentPicker';
+import { removeCopiesForOtherApps } from '@/shared/infrastructure/filePaths';
 import { nativeLifecycle } from '@/shared/infrastructure/lifecycle';
 import { nativeLinks } from '@/shared/infrastructure/links';
 import { nativeLocale } from '@/shared/infrastructure/locale';
@@ -26,6 +27,8 @@ import appConfig from '../../app.json';
 
 /** The phone's adapters. The API is reached only over HTTPS, at the host in `app.json`. */
 export function createNativeServices(): Services {
+  const crashReports = createNativeCrashReports();
+  removeCopiesForOtherApps().catch(crashReports.recordError);
   return {
     apiUrl: `https://${appConfig.apiHost}`,
     billing: unavailableBilling,
@@ -40,7 +43,7 @@ export function createNativeServices(): Services {
       appConfig.displayName,
       nativeStorage.open('notification-permission'),
     ),
-    crashReports: createNativeCrashReports(),
+    crashReports,
     passkeys: nativePasskeys,
     pickers: { takePhoto, pickPhoto, pickDocument },
     localFiles: nativeLocalFiles,

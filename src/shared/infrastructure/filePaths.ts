@@ -5,6 +5,8 @@ import type { LocalFile } from '@/shared/ports';
 
 const { fs } = ReactNativeBlobUtil;
 
+const OUTGOING_DIRECTORY = `${fs.dirs.CacheDir}/outgoing`;
+
 /** Returns the absolute form of `path`, which must stay inside the app's file directory. */
 export function resolveLocalPath(path: string): string {
   if (path.split('/').some(segment => ['', '.', '..'].includes(segment))) {
@@ -39,6 +41,13 @@ export async function createParentDirectory(absolutePath: string): Promise<void>
   }
 }
 
+// `unlink` rejects on Android when the path is missing.
+export async function removePath(absolutePath: string): Promise<void> {
+  if (await fs.exists(absolutePath)) {
+    await fs.unlink(absolutePath);
+  }
+}
+
 export function createTemporaryPath(): string {
   return `${fs.dirs.CacheDir}/${createId()}`;
 }
@@ -51,8 +60,13 @@ export async function copyForOtherApps(file: LocalFile): Promise<string> {
   const extension = /\.\w+$/.exec(file.path)?.[0] ?? '';
   const hasExtension = /\.[a-z][a-z0-9]{1,3}$/i.test(file.name);
   const name = toSafeFileName(hasExtension ? file.name : file.name + extension);
-  const copyPath = `${createTemporaryPath()}/${name}`;
+  const copyPath = `${OUTGOING_DIRECTORY}/${createId()}/${name}`;
   await createParentDirectory(copyPath);
   await fs.cp(resolveLocalPath(file.path), copyPath);
   return copyPath;
+}
+
+/** Call at launch: another app may read its copy for a while after the share sheet has closed. */
+export function removeCopiesForOtherApps(): Promise<void> {
+  return removePath(OUTGOING_DIRECTORY);
 }

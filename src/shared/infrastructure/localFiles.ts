@@ -8,6 +8,7 @@ import {
   copyForOtherApps,
   createParentDirectory,
   createTemporaryPath,
+  removePath,
   resolveLocalPath,
   toAbsolutePath,
   toFileUri,
@@ -24,13 +25,6 @@ async function readBytes(absolutePath: string): Promise<Uint8Array> {
 
 function toBase64(content: Uint8Array | string): string {
   return Buffer.from(content).toString('base64');
-}
-
-// `unlink` rejects on Android when the path is missing.
-async function removePath(absolutePath: string): Promise<void> {
-  if (await fs.exists(absolutePath)) {
-    await fs.unlink(absolutePath);
-  }
 }
 
 /** Replaces `path` only after `writeContent` has written a complete temporary file. */

@@ -52,7 +52,7 @@ export interface LocalFiles {
   getDisplayUri(path: string): Promise<string>;
   /**
    * Shows `file` in the system viewer. Resolves to false when no app can open it.
-   * iOS cannot show the viewer while a sheet or a modal screen is open.
+   * iOS cannot show the viewer while a sheet is open.
    */
   openDocument(file: LocalFile): Promise<boolean>;
   /** Adds `file` to a multipart body, which axios can then post with `onUploadProgress`. */

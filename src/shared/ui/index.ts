@@ -70,10 +70,5 @@ export { useDisclosure, type Disclosure } from './sheets/useDisclosure';
 export { useSheetDismissal } from './sheets/useSheetDismissal';
 export { ValueSheet } from './sheets/ValueSheet';
 export { useThemeColors, type ColorName } from './theme/colors';
-export {
-  THEME_PREFERENCES,
-  ThemeProvider,
-  useThemePreference,
-  type ThemePreference,
-} from './theme/ThemeProvider';
+export { THEME_PREFERENCES, ThemeProvider, useThemePreference } from './theme/ThemeProvider';
 export { TONE_COLORS, TONE_FILL_CLASSES, type Tone } from './theme/tones';

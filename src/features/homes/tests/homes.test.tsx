@@ -43,7 +43,7 @@ describe('CreateHomeScreen', () => {
       },
     });
     pressCreate();
-    await screen.findByText(/You’re offline/);
+    await screen.findByText(/We can’t reach Newel/);
     isResponseLost = false;
 
     pressCreate();

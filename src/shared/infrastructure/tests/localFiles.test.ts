@@ -1,8 +1,8 @@
-import { writeFileSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
-import { toFileUri } from '../filePaths';
+import { copyForOtherApps, removeCopiesForOtherApps, toFileUri } from '../filePaths';
 import { nativeLocalFiles as files } from '../localFiles';
 import { nativeShare } from '../share';
 import blobUtil, { downloadResponse, removeMockDirectories } from './blobUtilMock';
@@ -76,7 +76,7 @@ test('openDocument passes a copy with the visible name and the stored extension'
   await files.openDocument(RECEIPT);
 
   expect(blobUtil.ios.openDocument).toHaveBeenLastCalledWith(
-    expect.stringMatching(/\/cache\/[^/]+\/Tile receipt\.pdf$/),
+    expect.stringMatching(/\/cache\/outgoing\/[^/]+\/Tile receipt\.pdf$/),
   );
 });
 
@@ -93,7 +93,7 @@ test('shareFile keeps a name with separators inside its cache directory', async 
   await nativeShare.shareFile({ ...RECEIPT, name: '../1/2 bath?.csv' });
 
   expect(jest.mocked(Share.open).mock.lastCall?.[0].url).toMatch(
-    /^file:.*\/cache\/[^/]+\/_\._1_2%20bath_\.csv$/,
+    /^file:.*\/cache\/outgoing\/[^/]+\/_\._1_2%20bath_\.csv$/,
   );
 });
 
@@ -101,4 +101,12 @@ test('shareFile resolves to false when the sheet is dismissed', async () => {
   jest.mocked(Share.open).mockResolvedValue({ success: false, dismissedAction: true, message: '' });
 
   expect(await nativeShare.shareFile(RECEIPT)).toBe(false);
+});
+
+test('removeCopiesForOtherApps deletes a shared copy', async () => {
+  const copyPath = await copyForOtherApps(RECEIPT);
+
+  await removeCopiesForOtherApps();
+
+  expect(existsSync(copyPath)).toBe(false);
 });

@@ -50,9 +50,9 @@ export class AppRuntime {
       await this.session.restore();
       await this.openSessionUser();
     });
-    const retryRevocations = (): void => void this.enqueue(() => this.revokeTokens());
+    const retryRevocations = (): Promise<void> => this.enqueue(() => this.revokeTokens());
     this.unsubscribeFromConnectivity = this.services.connectivity.subscribe(retryRevocations);
-    retryRevocations();
+    void retryRevocations();
     return started;
   }
 

@@ -11,7 +11,9 @@ const EXCLUDED_DIRECTORY = /\b(tests|domain)[/\\]/;
 
 function listChildren(node: ts.Node): ts.Node[] {
   const children: ts.Node[] = [];
-  node.forEachChild(child => void children.push(child));
+  node.forEachChild(child => {
+    children.push(child);
+  });
   return children;
 }
 
