@@ -1,6 +1,7 @@
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import type { ReactNode } from 'react';
 
+import { RowSyncMarker } from '@/features/sync-status';
 import type { Professional } from '@/shared/domain/entities';
 import { useActiveHome } from '@/shared/sync';
 import { ListRow, useDisclosure } from '@/shared/ui';
@@ -8,11 +9,21 @@ import { ListRow, useDisclosure } from '@/shared/ui';
 import { CallButton } from './CallButton';
 import { ProfessionalSheet } from './ProfessionalSheet';
 
+interface ProfessionalRowProps {
+  professional: Professional;
+  /** Replaces the call button. */
+  trailingControl?: ReactNode;
+}
+
 /** A `CardList` row that edits the professional, with a button that calls them. */
-export function ProfessionalRow({ professional }: { professional: Professional }): ReactNode {
-  const canEdit = useActiveHome()?.capabilities.canUseBudget;
+export function ProfessionalRow({
+  professional,
+  trailingControl,
+}: ProfessionalRowProps): ReactNode {
+  const canEdit = useActiveHome()?.capabilities.canEdit;
   const sheet = useDisclosure();
-  const { name, trade, phone } = professional;
+  const { id, name, trade, phone } = professional;
+  const callButton = phone ? <CallButton name={name} phone={phone} /> : undefined;
   return (
     <>
       <ListRow
@@ -21,7 +32,8 @@ export function ProfessionalRow({ professional }: { professional: Professional }
         title={name}
         subtitle={[trade, phone].filter(Boolean).join(' · ')}
         onPress={canEdit ? sheet.open : undefined}
-        trailingControl={phone ? <CallButton name={name} phone={phone} /> : undefined}
+        trailing={<RowSyncMarker rowId={id} />}
+        trailingControl={trailingControl ?? callButton}
       />
       {sheet.isOpen && <ProfessionalSheet professional={professional} onClose={sheet.close} />}
     </>

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 
 import { createRow, deleteRow, updateChangedFields } from '@/shared/domain/changes';
 import type { Professional } from '@/shared/domain/entities';
@@ -55,7 +56,13 @@ export function useProfessionalForm({
 
   const saveProfessional = async (values: ProfessionalValues): Promise<boolean> => {
     const fields = { ...values, phone: values.phone || null };
-    if (professional) return commit([updateChangedFields('professional', professional, fields)]);
+    if (professional) {
+      // The form holds a copy of the array, which `updateChangedFields` would count as a change.
+      const projectIds = shallow(values.projectIds, professional.projectIds)
+        ? undefined
+        : values.projectIds;
+      return commit([updateChangedFields('professional', professional, { ...fields, projectIds })]);
+    }
     const id = createId();
     const wasSaved = await commit([createRow('professional', id, fields)]);
     if (wasSaved) onCreate?.(id);

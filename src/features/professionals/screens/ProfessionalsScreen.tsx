@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LockedFeature } from '@/features/plans';
 import { useActiveHome } from '@/shared/sync';
 import {
   Button,
@@ -17,6 +16,7 @@ import {
   useDisclosure,
 } from '@/shared/ui';
 
+import { AssignButton } from '../components/AssignButton';
 import { ProfessionalRow } from '../components/ProfessionalRow';
 import { ProfessionalSheet } from '../components/ProfessionalSheet';
 import { ProfessionalsIllustration } from '../components/ProfessionalsIllustration';
@@ -28,43 +28,47 @@ export function ProfessionalsScreen({
   const { t } = useTranslation('professionals');
   const { projectId } = route.params;
   const professionals = useProfessionals();
-  const canEdit = useActiveHome()?.capabilities.canUseBudget;
+  const canEdit = useActiveHome()?.capabilities.canEdit;
   const sheet = useDisclosure();
-  const illustration = <ProfessionalsIllustration />;
-  const groups = [
-    {
-      title: t('onProject'),
-      members: professionals.filter(({ projectIds }) => projectIds.includes(projectId)),
-    },
-    {
-      title: t('others'),
-      members: professionals.filter(({ projectIds }) => !projectIds.includes(projectId)),
-    },
-  ].filter(({ members }) => members.length > 0);
+  const assigned = professionals.filter(({ projectIds }) => projectIds.includes(projectId));
+  const unassigned = professionals.filter(({ projectIds }) => !projectIds.includes(projectId));
 
   return (
     <Screen>
       <StackHeader title={t('title')} />
       <ScrollBody>
-        {groups.length === 0 &&
-          (canEdit ? (
-            <EmptyState
-              illustration={illustration}
-              title={t('empty.title')}
-              message={t('empty.message')}
-            />
-          ) : (
-            <LockedFeature reason="budget" illustration={illustration} />
-          ))}
-        {groups.map(({ title, members }) => (
-          <Section key={title} title={title}>
+        {assigned.length > 0 ? (
+          <Section title={t('onProject')}>
             <CardList>
-              {members.map(professional => (
+              {assigned.map(professional => (
                 <ProfessionalRow key={professional.id} professional={professional} />
               ))}
             </CardList>
           </Section>
-        ))}
+        ) : (
+          <EmptyState
+            illustration={<ProfessionalsIllustration />}
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        )}
+        {unassigned.length > 0 && (
+          <Section title={t('others')}>
+            <CardList>
+              {unassigned.map(professional => (
+                <ProfessionalRow
+                  key={professional.id}
+                  professional={professional}
+                  trailingControl={
+                    canEdit ? (
+                      <AssignButton professional={professional} projectId={projectId} />
+                    ) : undefined
+                  }
+                />
+              ))}
+            </CardList>
+          </Section>
+        )}
       </ScrollBody>
       {canEdit && (
         <Footer>

@@ -32,7 +32,8 @@ export function CompletionBanner({ projectId }: { projectId: string }): ReactNod
       />
     );
   }
-  if (!project || !canEdit || !canCompleteProject(reader, project)) return null;
+  const hasPhases = reader.listRowsBy('phase', 'projectId', projectId).length > 0;
+  if (!project || !canEdit || !hasPhases || !canCompleteProject(reader, project)) return null;
   return (
     <Banner
       tone="success"

@@ -10,6 +10,7 @@ import { useCanStoreRecords } from '../../hooks/useCommitEntries';
 import { joinFacts } from '../../domain/joinFacts';
 import { useProjectCompletion } from '../../hooks/useProjectCompletion';
 import { CompletionFigures } from './CompletionFigures';
+import { CompletionProfessionals } from './CompletionProfessionals';
 import { CompletionPrompts } from './CompletionPrompts';
 
 export function CompletionForm({ project }: { project: Project }): ReactNode {
@@ -54,6 +55,7 @@ export function CompletionForm({ project }: { project: Project }): ReactNode {
         ) : (
           <Text variant="secondary">{t('complete.readOnly')}</Text>
         )}
+        {completion.canComplete && <CompletionProfessionals projectId={project.id} />}
       </ScrollBody>
       <Footer>
         <Text variant="secondary" className="text-center">
