@@ -4,7 +4,7 @@ export { RecallAlert } from './components/RecallAlert';
 export { RecallBanners } from './components/RecallBanners';
 export { RecallCoverageNote } from './components/RecallCoverageNote';
 export { RecallStatusSection } from './components/RecallStatusSection';
-export { canBeRecalled, getRecallState, type RecallState } from './domain/recallState';
+export { canBeRecalled } from './domain/recallState';
 export { useRecallNotifications } from './hooks/useRecallNotifications';
 export { useCanReceiveRecalls, useRecallState } from './hooks/useRecallState';
 export { default as recallsStrings } from './locales/en.json';

@@ -5,11 +5,9 @@ import { RoomPurchasesScreen } from './screens/RoomPurchasesScreen';
 export { buildProjectEntries } from './application/buildProjectEntries';
 export { CompletionBanner } from './components/completion/CompletionBanner';
 export { getEntryAppearance } from './components/entryAppearance';
-export { EntryRow } from './components/list/EntryRow';
-export { getEntryTitle, splitIntoSections, type EntrySections } from './domain/entries';
-export { groupEntriesByRoom, type RoomGroup } from './domain/roomGroups';
+export { getEntryTitle, splitIntoSections } from './domain/entries';
+export { groupEntriesByRoom } from './domain/roomGroups';
 export { useCompletionActions } from './hooks/useCompletionActions';
-export { useEntryDescription } from './hooks/useEntryDescription';
 export { default as recordsStrings } from './locales/en.json';
 export { RecordsScreen } from './screens/RecordsScreen';
 

@@ -10,9 +10,7 @@ import { useOpenProduct } from '../hooks/useOpenProduct';
 import { useCanReceiveRecalls } from '../hooks/useRecallState';
 import { RECALL_APPEARANCES } from './recallAppearance';
 
-const MAX_BANNER_COUNT = 2;
-
-/** The dashboard's banner for each undismissed match, or one banner for many. */
+/** The dashboard's one banner for the undismissed matches. */
 export function RecallBanners(): ReactNode {
   const { t } = useTranslation('recalls');
   const navigation = useNavigation();
@@ -20,7 +18,7 @@ export function RecallBanners(): ReactNode {
   const reader = useHomeReader();
   const products = useCanReceiveRecalls() ? listRecalledProducts(reader) : [];
 
-  if (products.length > MAX_BANNER_COUNT) {
+  if (products.length > 1) {
     return (
       <Banner
         {...RECALL_APPEARANCES.possible}
@@ -30,16 +28,15 @@ export function RecallBanners(): ReactNode {
       />
     );
   }
-  return products.map(product => {
-    const state = product.recallStatus === 'confirmed' ? 'confirmed' : 'possible';
-    return (
-      <Banner
-        key={product.id}
-        {...RECALL_APPEARANCES[state]}
-        title={t(`banner.${state}.title`, { name: product.name })}
-        message={t(`banner.${state}.message`)}
-        onPress={() => openProduct(product)}
-      />
-    );
-  });
+  const [product] = products;
+  if (!product) return null;
+  const state = product.recallStatus === 'confirmed' ? 'confirmed' : 'possible';
+  return (
+    <Banner
+      {...RECALL_APPEARANCES[state]}
+      title={t(`banner.${state}.title`, { name: product.name })}
+      message={t(`banner.${state}.message`)}
+      onPress={() => openProduct(product)}
+    />
+  );
 }

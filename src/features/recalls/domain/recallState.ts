@@ -11,7 +11,7 @@ export function listOpenRecallNumbers(product: Product): string[] {
   return product.recallNumbers.filter(number => !product.dismissedRecallNumbers.includes(number));
 }
 
-export function hasBrandAndModel(product: Product): boolean {
+function hasBrandAndModel(product: Product): boolean {
   return Boolean(product.brand && product.modelNumber);
 }
 

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { deleteRow, updateRow } from '@/shared/domain/changes';
+import { updateRow } from '@/shared/domain/changes';
 import type { RecordEntry, UpdateFields } from '@/shared/domain/entities';
 import { useServices } from '@/shared/ports';
-import { useActiveHome, useCommit, useRowSyncState } from '@/shared/sync';
+import { useActiveHome, useCommit, useHomeReader, useRowSyncState } from '@/shared/sync';
 
+import { buildEntryDeletion, buildReceiptRemoval } from '../application/buildEntryChanges';
 import { getEntryTitle } from '../domain/entries';
 import { useCanStoreRecords } from './useCommitEntries';
 
@@ -17,6 +18,7 @@ export interface EntryEditor {
   isLockedByPlan: boolean;
   canDelete: boolean;
   updateEntry: (fields: UpdateFields<'recordEntry'>) => Promise<boolean>;
+  removeReceipt: () => Promise<boolean>;
   /** Leaves the screen once the deletion is stored. */
   deleteEntry: () => Promise<void>;
 }
@@ -25,6 +27,7 @@ export function useEntryEditor(entry: RecordEntry): EntryEditor {
   const { t } = useTranslation(['records', 'common']);
   const navigation = useNavigation();
   const { dialogs } = useServices();
+  const reader = useHomeReader();
   const commit = useCommit();
   const canEdit = useActiveHome()?.capabilities.canEdit ?? false;
   const isDeviceOnly = useRowSyncState(entry.id) === 'deviceOnly';
@@ -44,7 +47,7 @@ export function useEntryEditor(entry: RecordEntry): EntryEditor {
   const deleteEntry = async (): Promise<void> => {
     if (isLockedByPlan && !(await confirmDeletion())) return;
     const undoMessage = isLockedByPlan ? undefined : t('detail.deleted', { name });
-    if (await commit([deleteRow('recordEntry', entry.id)], { undoMessage })) navigation.goBack();
+    if (await commit(buildEntryDeletion(reader, entry), { undoMessage })) navigation.goBack();
   };
 
   return {
@@ -54,6 +57,8 @@ export function useEntryEditor(entry: RecordEntry): EntryEditor {
     isLockedByPlan,
     canDelete: canEdit,
     updateEntry: fields => commit([updateRow('recordEntry', entry.id, fields)]),
+    removeReceipt: () =>
+      commit(buildReceiptRemoval(reader, entry), { undoMessage: t('detail.receiptRemoved') }),
     deleteEntry,
   };
 }

@@ -18,7 +18,7 @@ export function EntryRow({
   trailing,
   ...rowProps
 }: Partial<ListRowProps> & { entry: RecordEntry }): ReactNode {
-  const describeEntry = useEntryDescription();
+  const description = useEntryDescription(entry);
   const syncState = useRowSyncState(entry.id);
   // One banner above the list stands in for a marker on every device-only row.
   const hasMarker = syncState === 'pending' || syncState === 'failed';
@@ -27,7 +27,7 @@ export function EntryRow({
       {...getEntryAppearance(entry)}
       leading={entry.kind === 'paint' ? <PaintSwatch color={entry.paintSwatch} /> : undefined}
       title={getEntryTitle(entry)}
-      subtitle={describeEntry(entry)}
+      subtitle={description}
       trailing={
         hasMarker ? (
           <View className="flex-row flex-wrap items-center gap-2">

@@ -7,15 +7,17 @@ import { useFormatters } from '@/shared/i18n/useFormatters';
 import { Badge } from '@/shared/ui';
 
 import { joinFacts } from '../../domain/joinFacts';
+import { useReceiptLabel } from '../../hooks/useEntryDescription';
 import { WarrantyBadge } from '../WarrantyBadge';
 import { EntryRow } from './EntryRow';
 
 /** An appliance or warranty. An open recall takes the place of the warranty badge. */
 export function ProductRow({ entry }: { entry: RecordEntry }): ReactNode {
-  const { t } = useTranslation(['records', 'recalls']);
+  const { t } = useTranslation('recalls');
   const format = useFormatters();
   const recallState = useRecallState(entry);
-  const recallLabel = t(`recalls:state.${recallState}.title`);
+  const receiptLabel = useReceiptLabel(entry);
+  const recallLabel = t(`state.${recallState}.title`);
   const model = [entry.brand, entry.modelNumber].filter(Boolean).join(' ');
 
   if (recallState === 'possible' || recallState === 'confirmed') {
@@ -24,7 +26,7 @@ export function ProductRow({ entry }: { entry: RecordEntry }): ReactNode {
   }
   const purchaseFacts = joinFacts([
     entry.price !== null && format.money(entry.price),
-    entry.receiptFileId ? t('list.receiptSaved') : entry.vendor,
+    receiptLabel ?? entry.vendor,
   ]);
   const hasRecallStatus = canBeRecalled(entry) && recallState !== 'locked';
   return (

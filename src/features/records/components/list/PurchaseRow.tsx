@@ -9,12 +9,12 @@ import { EntryRow } from './EntryRow';
 
 export function PurchaseRow({ entry }: { entry: RecordEntry }): ReactNode {
   const format = useFormatters();
-  const describePurchase = usePurchaseDescription();
+  const description = usePurchaseDescription(entry);
   return (
     <EntryRow
       entry={entry}
       title={entry.name}
-      subtitle={describePurchase(entry)}
+      subtitle={description}
       trailing={
         entry.price !== null && <Text variant="bodyStrong">{format.money(entry.price)}</Text>
       }
