@@ -16,7 +16,11 @@ function useAnswers(message: MailMessage): [ButtonProps, ButtonProps] {
   const actions = useMessageActions(message.id);
   const params = { messageId: message.id };
   const [suggestion] = message.suggestions;
-  const dismiss = { label: t('actions.dismiss'), onPress: actions.dismissMessage };
+  const dismiss = {
+    label: t('actions.dismiss'),
+    isDisabled: actions.isBusy,
+    onPress: actions.dismissMessage,
+  };
   const read = {
     label: t('actions.read'),
     onPress: () => navigation.navigate('MailMessage', params),

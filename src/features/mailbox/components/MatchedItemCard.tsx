@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { ItemDelayBanner } from '@/features/forecast';
@@ -6,6 +5,7 @@ import { useRow } from '@/shared/sync';
 import { CardList, ListRow } from '@/shared/ui';
 
 import type { MailMessage, MatchedItem } from '../domain/mailMessage';
+import { useOpenItem } from '../hooks/useOpenItem';
 import { FieldRow } from './FieldRow';
 import { getMessageAppearance } from './messageAppearance';
 
@@ -15,10 +15,10 @@ interface MatchedItemCardProps {
 }
 
 export function MatchedItemCard({ message, item }: MatchedItemCardProps): ReactNode {
-  const navigation = useNavigation();
+  const openItem = useOpenItem(item.id);
   // Undefined when the item is in another of the user's homes.
   const itemRow = useRow('item', item.id);
-  const openItem = (): void => navigation.navigate('ItemDetail', { itemId: item.id });
+
   return (
     <>
       {itemRow && <ItemDelayBanner item={itemRow} />}
@@ -27,7 +27,7 @@ export function MatchedItemCard({ message, item }: MatchedItemCardProps): ReactN
           {...getMessageAppearance(message)}
           title={item.name}
           subtitle={item.projectName}
-          onPress={itemRow && openItem}
+          onPress={openItem}
         />
         {item.changes.map(change => (
           <FieldRow key={change.field} {...change} />

@@ -22,7 +22,12 @@ export function MessageFooter({ message, model }: MessageFooterProps): ReactNode
 
   if (message.needsAttention) {
     const label = t(isCancellation ? 'actions.keep' : 'actions.dismiss');
-    buttons.push({ label, variant: 'secondary', onPress: actions.dismissMessage });
+    buttons.push({
+      label,
+      variant: 'secondary',
+      isDisabled: actions.isBusy,
+      onPress: actions.dismissMessage,
+    });
   }
   if (isCancellation) {
     buttons.push({

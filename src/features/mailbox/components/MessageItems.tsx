@@ -58,7 +58,7 @@ export function MessageItems({ message, model }: MessageItemsProps): ReactNode {
                 {t('actions.match')}
               </Text>
             }
-            onPress={() => model.actions.assignItems([item.id])}
+            onPress={model.actions.isBusy ? undefined : () => model.actions.assignItems([item.id])}
           />
         ))}
       </CardList>

@@ -63,6 +63,8 @@ export function AssignMessageScreen({
         </ScrollBody>
       ) : (
         <GroupedList
+          // Remounting returns the list to its top.
+          key={model.query}
           entries={model.choices}
           getKey={choice => choice.id}
           getGroupTitle={choice =>

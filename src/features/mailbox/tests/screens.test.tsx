@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildRow, renderHookWithHome, renderWithHome } from '../../../../dev/testing';
+import { addSecondHome, SECOND_HOME_ID } from '../../../../dev/testing/secondHome';
 import { useMailboxAttentionCount } from '../hooks/useMailboxQueries';
 import { AssignMessageScreen } from '../screens/AssignMessageScreen';
 import { MailboxScreen } from '../screens/MailboxScreen';
@@ -80,9 +81,34 @@ describe('AssignMessageScreen', () => {
     await screen.findByText(/^Matched to/);
     expect(bodies).toEqual([{ itemIds: [faucet.id, sink.id] }]);
   });
+
+  it('offers the items of a home that is not the active one', async () => {
+    const api = createMailboxApi([unmatched]);
+    addSecondHome(api, rows);
+    const route = { params: { messageId: unmatched.id } };
+
+    await renderWithHome(<AssignMessageScreen route={route} />, { api });
+
+    expect(await screen.findByText('Kitchen · Cabin')).toBeOnTheScreen();
+  });
 });
 
 describe('MailMessageScreen', () => {
+  it('switches to the home of the item that it opens', async () => {
+    const items = [{ id: sink.id, name: 'Sink', projectName: 'Kitchen', changes: [] }];
+    const message = buildMessage({ outcome: 'unchanged', items });
+    const api = createMailboxApi([message]);
+    addSecondHome(api, rows);
+    const { device } = await renderWithHome(
+      <MailMessageScreen route={{ params: { messageId: message.id } }} />,
+      { api, screens: { ItemDetail: null } },
+    );
+
+    fireEvent.press(await screen.findByRole('button', { name: /^Sink/ }));
+
+    await waitFor(() => expect(device.engine.data.activeHomeId).toBe(SECOND_HOME_ID));
+  });
+
   it('confirms a cancellation for the checked items only', async () => {
     const message = buildMessage({
       outcome: 'cancellation_requested',
