@@ -10,7 +10,7 @@ import { Card, Icon, Text, useTextMinWidth } from '@/shared/ui';
 import type { PaywallReason } from '../domain/paywallReason';
 
 /** A boolean says whether the plan includes the feature; a string is a key under `allowance`. */
-type Allowance = boolean | 'one' | 'two' | 'all' | 'unlimited' | 'onPhone' | 'freeStorage' | 'more';
+type Allowance = boolean | 'one' | 'two' | 'all' | 'unlimited' | 'onPhone' | 'freeStorage';
 
 const FEATURES: { key: PaywallReason | 'planning'; free: Allowance; paid: Allowance }[] = [
   { key: 'planning', free: true, paid: true },
@@ -21,7 +21,7 @@ const FEATURES: { key: PaywallReason | 'planning'; free: Allowance; paid: Allowa
   { key: 'recalls', free: false, paid: true },
   { key: 'photos', free: 'onPhone', paid: true },
   { key: 'records', free: 'onPhone', paid: true },
-  { key: 'storage', free: 'freeStorage', paid: 'more' },
+  { key: 'storage', free: 'freeStorage', paid: 'unlimited' },
 ];
 
 function useAllowanceText(): (allowance: Allowance) => string {

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { ApiError } from '@/shared/api';
-import { useServices } from '@/shared/ports';
+import { useServices, type Entitlement } from '@/shared/ports';
 import { useIsOnline } from '@/shared/sync';
 
 import { useRedeemEntitlement } from './useAccountPlan';
@@ -14,15 +15,16 @@ export function useEntitlementSync(): void {
   const { billing, clock, lifecycle, crashReports } = useServices();
   const isOnline = useIsOnline();
   const redeemEntitlement = useRedeemEntitlement();
-  const redeemedToken = useRef<string | null>(null);
+  const redeemedEntitlement = useRef<Entitlement | null>(null);
 
   const syncEntitlement = useEffectEvent(async () => {
     try {
       const entitlement = await billing.currentEntitlement();
       if (!entitlement || entitlement.expiresAt <= clock.now()) return;
-      if (entitlement.purchaseToken === redeemedToken.current) return;
+      // A store may renew a subscription under the same token, so the expiry is compared too.
+      if (shallow(entitlement, redeemedEntitlement.current)) return;
       await redeemEntitlement(entitlement);
-      redeemedToken.current = entitlement.purchaseToken;
+      redeemedEntitlement.current = entitlement;
     } catch (error) {
       // A failed request is repeated at the next trigger, and Restore explains a refusal.
       if (!(error instanceof ApiError)) crashReports.recordError(error as Error);

@@ -101,4 +101,20 @@ describe('useEntitlementSync', () => {
       }),
     );
   });
+
+  it('sends a renewal that keeps its purchase token', async () => {
+    const services = createSubscribedServices();
+    const api = createTestApi({ plan: 'free' });
+    const countPurchaseRequests = (): number =>
+      api.requests.filter(({ path }) => path === '/purchases').length;
+    const { device } = await renderHookWithHome(useEntitlementSync, { api, services });
+    await waitFor(() => expect(countPurchaseRequests()).toBe(1));
+    await act(() => device.engine.syncNow());
+    const entitlement = (await services.billing.currentEntitlement())!;
+
+    services.billing.setEntitlement({ ...entitlement, expiresAt: entitlement.expiresAt + 1e9 });
+    await act(async () => services.lifecycle.setInForeground(true));
+
+    await waitFor(() => expect(countPurchaseRequests()).toBe(2));
+  });
 });
