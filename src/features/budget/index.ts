@@ -8,12 +8,9 @@ export { ItemCostSection } from './components/item/ItemCostSection';
 export { UpcomingPaymentsSection } from './components/labor/PaymentsSection';
 export { BudgetTab } from './components/overview/BudgetTab';
 export { ProjectBudgetBar } from './components/ProjectBudgetBar';
-export { readItemBalance } from './domain/balances';
 export { listUpcomingPayments } from './domain/laborPayments';
-export { computeProjectCosts, type ProjectCosts } from './domain/projectCosts';
+export { computeProjectCosts } from './domain/projectCosts';
 export { useBudgetAlerts } from './hooks/useBudgetAlerts';
-export { useCategoryLabel } from './hooks/useCategoryLabel';
-export { useProjectCosts } from './hooks/useProjectCosts';
 export { default as budgetStrings } from './locales/en.json';
 
 export const budgetRoutes = {

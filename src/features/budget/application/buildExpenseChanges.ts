@@ -53,8 +53,15 @@ export function buildExpenseDeletion(reader: HomeReader, expense: Expense): Chan
   ];
 }
 
+/** The first id in the series of `sourceId` that no current expense has. */
+function deriveSettlementId(reader: HomeReader, sourceId: string): string {
+  let id = deriveId('settlement', sourceId);
+  while (reader.getRow('expense', id)) id = deriveId('settlement', id);
+  return id;
+}
+
 /**
- * Records the expense that settles the item or labor payment `sourceId`. Its id derives from
+ * Records an expense that settles the item or labor payment `sourceId`. Its id derives from
  * `sourceId`, so two devices that both mark it paid while offline record one expense.
  */
 export function buildSettlement(
@@ -62,8 +69,7 @@ export function buildSettlement(
   sourceId: string,
   draft: ExpenseDraft,
 ): Change[] {
-  const id = deriveId('settlement', sourceId);
-  if (reader.getRow('expense', id)) return [createRow('expense', createId(), draft)];
+  const id = deriveSettlementId(reader, sourceId);
   // The create has no effect on a settlement that was deleted; the update restores that one.
   return [createRow('expense', id, draft), updateRow('expense', id, { ...draft, deletedAt: null })];
 }

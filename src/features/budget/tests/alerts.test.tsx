@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createRow, deleteRow, updateRow, type Change } from '@/shared/domain/changes';
 import { createId } from '@/shared/domain/ids';
@@ -11,6 +11,7 @@ import {
   TEST_HOME_ID,
   type TestDevice,
 } from '../../../../dev/testing';
+import { addSecondHome, SECOND_HOME_ID } from '../../../../dev/testing/secondHome';
 import { createBlankDraft } from '../domain/expenseDraft';
 import { useBudgetAlerts } from '../hooks/useBudgetAlerts';
 import { buildExpense, buildProject, PROJECT_ID, TODAY } from './fixtures';
@@ -114,5 +115,25 @@ describe('useBudgetAlerts', () => {
     await commitAndSync(device, buildExpenseCreation(500));
 
     expect(countAlerts(device)).toEqual({ rows: 2, notifications: 2 });
+  });
+
+  it('alerts of a home that is not the active one, in its currency and with its link', async () => {
+    const api = createTestApi();
+    addSecondHome(api, ROWS);
+    const { device } = await renderHookWithHome(useBudgetAlerts, { api });
+
+    await act(async () => {
+      api.writeRows(SECOND_HOME_ID, { expense: [buildExpense(200)] });
+      await device.engine.syncNow();
+    });
+
+    await waitFor(() =>
+      expect(device.services.notifications.listShown()).toMatchObject([
+        {
+          body: 'You’ve spent €100 more than your €10,000 total.',
+          link: `newel://projects/${PROJECT_ID}/budget?homeId=${SECOND_HOME_ID}`,
+        },
+      ]),
+    );
   });
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { buildRow, renderWithHome, type TestDevice } from '../../../../dev/testing';
 import type { ExpenseEditorParams } from '../hooks/useExpenseSubject';
@@ -25,16 +25,16 @@ async function openEditor(
   return (await renderWithHome(editor, { rows: ROWS, plan })).device;
 }
 
-function saveAmount(amount: string): void {
-  fireEvent.changeText(screen.getByLabelText('Amount'), amount);
-  fireEvent.press(screen.getByRole('button', { name: /^Save/ }));
+async function saveAmount(amount: string): Promise<void> {
+  await fireEventAsync.changeText(screen.getByLabelText('Amount'), amount);
+  await fireEventAsync.press(screen.getByRole('button', { name: /^Save/ }));
 }
 
 describe('ExpenseEditorScreen', () => {
   it('refuses an amount of zero', async () => {
     await openEditor({ projectId: PROJECT_ID });
 
-    saveAmount('0');
+    await saveAmount('0');
 
     expect(await screen.findByText('Enter an amount above zero.')).toBeTruthy();
   });
@@ -48,7 +48,7 @@ describe('ExpenseEditorScreen', () => {
   it('refuses a refund of more than was paid', async () => {
     await openEditor({ refundedExpenseId: payment.id });
 
-    saveAmount('401');
+    await saveAmount('401');
 
     expect(await screen.findByText(/^You can refund up to \$400/)).toBeTruthy();
   });
@@ -56,7 +56,7 @@ describe('ExpenseEditorScreen', () => {
   it('saves an edited amount', async () => {
     const device = await openEditor({ expenseId: payment.id });
 
-    saveAmount('450.25');
+    await saveAmount('450.25');
 
     await waitFor(() => expect(device.reader.getRow('expense', payment.id)?.amount).toBe(450_250));
   });
@@ -64,7 +64,7 @@ describe('ExpenseEditorScreen', () => {
   it('adds the project to the professional who was paid', async () => {
     const device = await openEditor({ projectId: PROJECT_ID, laborEntryId: entry.id });
 
-    saveAmount('100');
+    await saveAmount('100');
 
     await waitFor(() =>
       expect(device.reader.listRows('professional')[0]?.projectIds).toEqual([PROJECT_ID]),

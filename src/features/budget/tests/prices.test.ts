@@ -102,4 +102,15 @@ describe('buildItemSettlements', () => {
 
     expect(computeCostsAfter(rows, markPaid, markPaid).spent).toBe(250_000);
   });
+
+  it('records one expense when two offline devices pay the remainder after a deposit', () => {
+    const item = buildItem({ actualCost: 250_000 });
+    const rows = { item: [item] };
+    const entry = { price: 250_000, payment: 'deposit', deposit: 100_000 } as const;
+    const deposit = buildPriceEntry(createHomeReader(rows), item, entry, TODAY);
+    const markPaid = (): Change[] =>
+      buildItemSettlements(createHomeReader(rows, deposit), rows.item, TODAY);
+
+    expect(computeCostsAfter(rows, () => deposit, markPaid, markPaid).spent).toBe(250_000);
+  });
 });

@@ -1,4 +1,5 @@
 import { getProjectTemplate, listTemplateItems, PROJECT_TEMPLATES } from '@/features/templates';
+import type { Change } from '@/shared/domain/changes';
 import type { EntityRows, Item, Project } from '@/shared/domain/entities';
 
 import { createHomeReader } from '../../../../dev/testing/rows';
@@ -64,5 +65,15 @@ describe('computeSpread', () => {
     const reader = createHomeReader({ expense: [buildExpense(10_000)] });
 
     expect(computeSpread(reader, buildProject(10_000))).toEqual([]);
+  });
+
+  it('creates one labor entry when two offline devices spread the total', () => {
+    const project = buildProject(10_000);
+    const spreadTotal = (): Change[] =>
+      buildSpreadChanges(project.id, computeSpread(createHomeReader({}), project), 'Labor');
+
+    const reader = createHomeReader({}, [...spreadTotal(), ...spreadTotal()]);
+
+    expect(reader.listRows('laborEntry')).toHaveLength(1);
   });
 });

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ReceiptRow } from '@/features/files';
+import { useFormatters } from '@/shared/i18n/useFormatters';
 import {
   CardList,
   DateField,
@@ -25,12 +26,19 @@ interface ExpenseFieldsProps {
 /** A refund keeps the kind and links of the expense that it refunds. */
 export function ExpenseFields({ subject, form }: ExpenseFieldsProps): ReactNode {
   const { t } = useTranslation('budget');
+  const format = useFormatters();
   const { control } = form;
-  const { draft, expense, isRefund } = subject;
+  const { draft, expense, isRefund, maxAmount } = subject;
   const kindField = useFormField(control, 'details.kind');
   const receiptField = useFormField(control, 'details.receiptFileId');
   const itemId = useWatch({ control, name: 'details.itemId' });
   const isLinked = draft.itemId !== null || draft.laborEntryId !== null;
+  const refundHint = [
+    maxAmount !== undefined && t('refund.paid', { amount: format.money(maxAmount) }),
+    t(isLinked ? 'refund.linkedHint' : 'refund.hint'),
+  ]
+    .filter(Boolean)
+    .join(' ');
   const LinkFields = isLaborKind(kindField.value) ? LaborFields : PurchaseFields;
 
   return (
@@ -46,7 +54,7 @@ export function ExpenseFields({ subject, form }: ExpenseFieldsProps): ReactNode 
       <MoneyField
         label={t('amount')}
         autoFocus={!expense}
-        hint={isRefund ? t(isLinked ? 'refund.linkedHint' : 'refund.hint') : undefined}
+        hint={isRefund ? refundHint : undefined}
         {...useFormField(control, 'amount')}
       />
       <TextField

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RowSyncMarker } from '@/features/sync-status';
 import type { LaborEntry } from '@/shared/domain/entities';
 import { useHomeReader, useRow, useRowsBy } from '@/shared/sync';
 import { CardList, ListRow, Section, useDisclosure } from '@/shared/ui';
@@ -22,7 +23,12 @@ function LaborEntryRow({ entry }: { entry: LaborEntry }): ReactNode {
       tone="accent"
       title={entry.name}
       subtitle={useRow('professional', entry.professionalId)?.name}
-      trailing={<AmountText amount={paid} total={entry.estimate} />}
+      trailing={
+        <>
+          <RowSyncMarker rowId={entry.id} />
+          <AmountText amount={paid} total={entry.estimate} />
+        </>
+      }
       onPress={() => navigation.navigate('LaborEntry', { laborEntryId: entry.id })}
     />
   );

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RowSyncMarker } from '@/features/sync-status';
 import { countDaysBetween } from '@/shared/domain/calendarDate';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useToday } from '@/shared/ports';
@@ -63,7 +64,12 @@ export function PaymentRow({ scheduled, subtitle, ...rowProps }: PaymentRowProps
       tone={status.tone}
       titleColor={status.tone === 'destructive' ? 'destructive' : undefined}
       subtitle={[status.label, subtitle].filter(Boolean).join(' · ')}
-      trailing={<AmountText amount={isPaid ? payment.amount : remaining} />}
+      trailing={
+        <>
+          <RowSyncMarker rowId={payment.id} />
+          <AmountText amount={isPaid ? payment.amount : remaining} />
+        </>
+      }
       trailingControl={
         canEdit && !isPaid ? (
           <View className="px-1.5">

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { addDays } from '@/shared/domain/calendarDate';
 import { useToday } from '@/shared/ports';
-import { useHomeReader } from '@/shared/sync';
+import { useActiveHome, useHomeReader } from '@/shared/sync';
 import { CardList, Section } from '@/shared/ui';
 
 import { listUpcomingPayments, type ScheduledPayment } from '../../domain/laborPayments';
@@ -41,10 +41,12 @@ export function PaymentsSection({
 /** The home's payments that are late or due within two weeks. */
 export function UpcomingPaymentsSection(): ReactNode {
   const reader = useHomeReader();
+  // After a lapse no payment can be marked paid, so each would stay here as late.
+  const canUseBudget = useActiveHome()?.capabilities.canUseBudget;
   const lastDate = addDays(useToday(), DASHBOARD_WINDOW_DAYS);
   const payments = useMemo(
     () => listUpcomingPayments(reader).filter(({ dueDate }) => dueDate && dueDate <= lastDate),
     [lastDate, reader],
   );
-  return <PaymentsSection payments={payments} />;
+  return canUseBudget ? <PaymentsSection payments={payments} /> : null;
 }

@@ -30,6 +30,7 @@ export function BudgetSummary({ project, costs }: BudgetSummaryProps): ReactNode
   const { budgetTotal } = project;
   const exceeded = listExceededThresholds(project, currency, costs.forecast).pop();
   const withinBudgetTone: Tone = budgetTotal > 0 ? 'success' : 'neutral';
+  const forecastKey = project.completedAt ? 'summary.finalCost' : 'summary.headingFor';
   const spentText = money(costs.spent);
   const availableWidth = useWindowDimensions().width - RESERVED_WIDTH;
   const variant = spentText.length * DIGIT_WIDTHS.figure <= availableWidth ? 'figure' : 'title';
@@ -57,7 +58,7 @@ export function BudgetSummary({ project, costs }: BudgetSummaryProps): ReactNode
           </Text>
           <Badge
             tone={exceeded ? THRESHOLD_TONES[exceeded.kind] : withinBudgetTone}
-            label={t('summary.headingFor', { amount: money(costs.forecast) })}
+            label={t(forecastKey, { amount: money(costs.forecast) })}
           />
           {exceeded && (
             <Text variant="label" color={THRESHOLD_TONES[exceeded.kind]} className="pt-1.5">
