@@ -5,7 +5,9 @@ import type { LocalFile } from '@/shared/ports';
 
 const { fs } = ReactNativeBlobUtil;
 
-const OUTGOING_DIRECTORY = `${fs.dirs.CacheDir}/outgoing`;
+function getOutgoingDirectory(): string {
+  return `${fs.dirs.CacheDir}/outgoing`;
+}
 
 /** Returns the absolute form of `path`, which must stay inside the app's file directory. */
 export function resolveLocalPath(path: string): string {
@@ -60,7 +62,7 @@ export async function copyForOtherApps(file: LocalFile): Promise<string> {
   const extension = /\.\w+$/.exec(file.path)?.[0] ?? '';
   const hasExtension = /\.[a-z][a-z0-9]{1,3}$/i.test(file.name);
   const name = toSafeFileName(hasExtension ? file.name : file.name + extension);
-  const copyPath = `${OUTGOING_DIRECTORY}/${createId()}/${name}`;
+  const copyPath = `${getOutgoingDirectory()}/${createId()}/${name}`;
   await createParentDirectory(copyPath);
   await fs.cp(resolveLocalPath(file.path), copyPath);
   return copyPath;
@@ -68,5 +70,5 @@ export async function copyForOtherApps(file: LocalFile): Promise<string> {
 
 /** Call at launch: another app may read its copy for a while after the share sheet has closed. */
 export function removeCopiesForOtherApps(): Promise<void> {
-  return removePath(OUTGOING_DIRECTORY);
+  return removePath(getOutgoingDirectory());
 }
