@@ -1,8 +1,4 @@
-export {
-  buildItemCreation,
-  buildItemStatusChange,
-  type NewItemFields,
-} from './application/buildItemChanges';
+export { buildItemCreation, type NewItemFields } from './application/buildItemChanges';
 export { ExternalLinkRow } from './components/detail/ExternalLinkRow';
 export { ItemDetailsSection } from './components/detail/ItemDetailsSection';
 export { ItemHeading } from './components/detail/ItemHeading';
@@ -14,8 +10,7 @@ export { PaintColorRow } from './components/editors/PaintColorRow';
 export { PaintColorSheet } from './components/editors/PaintColorSheet';
 export { ProductIdentityRows } from './components/editors/ProductIdentityRows';
 export { WarrantyRow, WarrantySheet } from './components/editors/WarrantyRow';
-export { CATEGORY_ICONS, getItemIcon, ITEM_STATUS_TONES } from './components/itemAppearance';
-export { ItemBadge, ItemStatusBadge } from './components/ItemBadge';
+export { CATEGORY_ICONS, getItemIcon } from './components/itemAppearance';
 export { ItemPickerSheet } from './components/ItemPickerSheet';
 export { ItemRow } from './components/ItemRow';
 export { ChecklistTab } from './components/list/ChecklistTab';
@@ -36,7 +31,7 @@ export { canHavePaintColor, NO_PAINT, type PaintFields } from './domain/paintCol
 export { DEFAULT_UNIT, isImpliedQuantity } from './domain/quantityUnits';
 export { searchItems } from './domain/searchItems';
 export { useItemActions } from './hooks/useItemActions';
-export { useCategoryChoices, useRoomChoices } from './hooks/useItemChoices';
+export { useCategoryChoices } from './hooks/useItemChoices';
 export { useItemMenuActions } from './hooks/useItemMenuActions';
 export { useQuantityFormatter } from './hooks/useQuantityFormatter';
 export { default as checklistStrings } from './locales/en.json';

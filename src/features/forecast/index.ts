@@ -5,7 +5,7 @@ export { ForecastScheduleTab } from './components/ForecastScheduleTab';
 export { ItemDelayBanner } from './components/ItemDelayBanner';
 export { OrderNextSection } from './components/OrderNextSection';
 export { ProjectForecastBanner } from './components/ProjectForecastBanner';
-export { getExpectedDate, isOnSite } from './domain/arrival';
+export { getExpectedDate } from './domain/arrival';
 export { useIsProjectAtRisk } from './hooks/useProjectForecast';
 export { default as forecastStrings } from './locales/en.json';
 

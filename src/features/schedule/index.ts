@@ -1,4 +1,3 @@
-export { buildScheduleChanges } from './application/buildScheduleChanges';
 export { DEFAULT_LEAD_TIME_DAYS, getLeadTimeDays } from './domain/leadTimes';
 export {
   computeEarliestFeasibleStart,
@@ -17,13 +16,7 @@ export {
   type PhaseInput,
   type Schedule,
 } from './domain/schedule';
-export {
-  computeOrderByDate,
-  computePhaseDates,
-  MAX_DURATION_DAYS,
-  ORDER_BUFFER_DAYS,
-  type DateRange,
-} from './domain/scheduleDates';
+export { MAX_DURATION_DAYS, ORDER_BUFFER_DAYS, type DateRange } from './domain/scheduleDates';
 export {
   countDaysInRange,
   getEarliestPhaseStart,
@@ -31,7 +24,7 @@ export {
   setPhaseStart,
   setProjectStart,
 } from './domain/scheduleEdits';
-export { compareSchedules, type ScheduleEffect } from './domain/scheduleEffect';
+export { compareSchedules } from './domain/scheduleEffect';
 export { useOrderTimingLookup, useSchedule } from './hooks/useSchedule';
 export { buildDeliveryLagReset } from './application/buildPhaseChanges';
 export { ScheduleIllustration } from './components/ScheduleIllustration';

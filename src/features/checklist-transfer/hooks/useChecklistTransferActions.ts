@@ -7,7 +7,7 @@ import { isProjectOpen } from '@/features/schedule';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { useServices } from '@/shared/ports';
 import {
-  getUserDirectory,
+  getUserCacheDirectory,
   useHomeReader,
   useIsProjectEditable,
   useRow,
@@ -35,7 +35,7 @@ export function useChecklistTransferActions(projectId: string): MenuAction[] {
     return [];
   }
 
-  const outputDirectory = `${getUserDirectory(user.id)}/checklist-export`;
+  const outputDirectory = `${getUserCacheDirectory(user.id)}/checklist-export`;
   const importAction: MenuAction = {
     label: t('menu.import'),
     description: t('menu.importHint'),

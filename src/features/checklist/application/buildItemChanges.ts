@@ -23,14 +23,20 @@ export function buildItemCreation(itemId: string, fields: NewItemFields): Change
  * delivery estimate, which would otherwise be forecast as the arrival of the next order.
  */
 export function buildItemStatusChange(
-  item: Pick<Item, 'id' | 'orderDate'>,
+  item: Item,
   status: Item['status'],
   today: CalendarDate,
 ): Change<'item'> {
   if (status === 'to_order') {
     return updateRow('item', item.id, { status, orderDate: null, deliveryEstimate: null });
   }
-  return updateRow('item', item.id, item.orderDate ? { status } : { status, orderDate: today });
+  // Rewriting the quantity makes it win over an earlier recalculation that this device has not seen.
+  const isCalculated = item.status === 'to_order' && item.calcKind !== 'none';
+  return updateRow('item', item.id, {
+    status,
+    ...(item.orderDate ? {} : { orderDate: today }),
+    ...(isCalculated ? { quantity: item.quantity, unit: item.unit } : {}),
+  });
 }
 
 /** Keeps `leadTimeDays`, so a user's override survives and a default follows the category. */

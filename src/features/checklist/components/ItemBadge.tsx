@@ -11,7 +11,7 @@ import { Badge } from '@/shared/ui';
 import { getItemSignal } from '../domain/itemSignal';
 import { ITEM_STATUS_TONES } from './itemAppearance';
 
-export function ItemStatusBadge({ status }: Pick<Item, 'status'>): ReactNode {
+function ItemStatusBadge({ status }: Pick<Item, 'status'>): ReactNode {
   const { t } = useTranslation('checklist');
   return (
     <Badge

@@ -32,6 +32,14 @@ describe('buildItemStatusChange', () => {
     expect(edited).toMatchObject({ status: 'ordered', orderDate: TODAY });
   });
 
+  it('writes the calculated quantity that was ordered', () => {
+    const item = buildRow('item', { calcKind: 'flooring', quantity: 132, unit: 'sq ft' });
+
+    expect(buildItemStatusChange(item, 'ordered', TODAY)).toMatchObject({
+      fields: { quantity: 132, unit: 'sq ft' },
+    });
+  });
+
   it('keeps an existing order date', () => {
     const edited = editItem({ status: 'ordered', orderDate: '2026-09-01' }, item =>
       buildItemStatusChange(item, 'shipped', TODAY),

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PasskeyOffer } from '@/features/auth';
 import { CardList, EmptyState, ListRow, Section } from '@/shared/ui';
 
 import { useShortcuts } from '../hooks/useShortcuts';
@@ -18,6 +19,7 @@ export function NoProjectState({ hasPastProjects }: { hasPastProjects: boolean }
         message={t('firstProject.message')}
         action={{ label: newProject.label, icon: Plus, onPress: newProject.onPress }}
       />
+      <PasskeyOffer />
       <Section title={t('startSmall')}>
         <CardList>
           {[measureRoom, saveIdea].map(({ label, description, ...row }) => (

@@ -46,7 +46,10 @@ export function OverviewBody(): ReactNode {
         ))}
         <BudgetAlertBanners />
         {hasOpenProjects ? (
-          <OrderNextSection />
+          <>
+            <OrderNextSection />
+            <PasskeyOffer />
+          </>
         ) : (
           <NoProjectState hasPastProjects={hasPastProjects} />
         )}
@@ -57,7 +60,6 @@ export function OverviewBody(): ReactNode {
         <UpcomingPaymentsSection />
         <ReminderBanners />
         <AroundTheHouseSection />
-        <PasskeyOffer />
         <PastProjectsSection />
       </ScrollBody>
       {hasShortcuts && <ShortcutsButton editableProjects={editableProjects} />}

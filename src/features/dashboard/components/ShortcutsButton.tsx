@@ -24,6 +24,7 @@ export function ShortcutsButton({
             ...editableProjects.map(createExpenseShortcut),
             checkIn,
             measureRoom,
+            saveIdea,
             newProject,
           ]}
           onClose={sheet.close}

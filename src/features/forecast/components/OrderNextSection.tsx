@@ -15,7 +15,7 @@ export function OrderNextSection(): ReactNode {
   const { t } = useTranslation(['forecast', 'common']);
   const navigation = useNavigation();
   const { entries, hasSeveralProjects } = useOrderNext();
-  const { describeReason, describeWaitingCost } = useOrderNextText(hasSeveralProjects);
+  const { describeReason } = useOrderNextText(hasSeveralProjects);
   if (entries.length === 0) return null;
 
   return (
@@ -28,19 +28,15 @@ export function OrderNextSection(): ReactNode {
       }}
     >
       <CardList>
-        {entries.slice(0, MAX_ROW_COUNT).map(entry => {
-          const isLate = entry.timing.daysUntilOrderBy < 0;
-          const reason = describeReason(entry);
-          return (
-            <ItemRow
-              key={entry.item.id}
-              item={entry.item}
-              timing={entry.timing}
-              tone={isLate ? 'destructive' : 'warning'}
-              subtitle={isLate ? `${reason}\n${describeWaitingCost(entry)}` : reason}
-            />
-          );
-        })}
+        {entries.slice(0, MAX_ROW_COUNT).map(entry => (
+          <ItemRow
+            key={entry.item.id}
+            item={entry.item}
+            timing={entry.timing}
+            tone={entry.timing.daysUntilOrderBy < 0 ? 'destructive' : 'warning'}
+            subtitle={describeReason(entry)}
+          />
+        ))}
       </CardList>
     </Section>
   );

@@ -3,6 +3,7 @@ import type { ProjectTabName } from '../components/projectTabs';
 import { useProjectWorkspace } from '../hooks/useProjectWorkspace';
 
 const PROJECT = buildRow('project', {});
+const PHASE = buildRow('phase', { projectId: PROJECT.id });
 
 test.each<[ProjectTabName, string[]]>([
   ['schedule', ['Export to calendar']],
@@ -11,7 +12,7 @@ test.each<[ProjectTabName, string[]]>([
 ])('the menu of the %s tab has the transfer actions %j', async (tab, expectedLabels) => {
   const { result } = await renderHookWithHome(
     () => useProjectWorkspace({ projectId: PROJECT.id, tab }),
-    { rows: { project: [PROJECT] } },
+    { rows: { project: [PROJECT], phase: [PHASE] } },
   );
 
   const labels = result.current.menuActions.map(action => action.label);
