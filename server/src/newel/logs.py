@@ -44,3 +44,5 @@ def configure_logging(level: int = logging.INFO) -> None:
         structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=processors)
     )
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
+    # At WARNING, aiosmtpd logs the peer's address and the text of an unrecognized command.
+    logging.getLogger("mail.log").setLevel(logging.ERROR)
