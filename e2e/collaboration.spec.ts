@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createRow } from '@/shared/domain/changes';
 
 import { listSentMail } from '../dev/accounts/devApi';
+import { uploadContent } from '../dev/demo/media/upload';
 import { openSettings, renameHome } from './support/accountActions';
 import {
   createMember,
@@ -13,7 +14,7 @@ import {
   sendProposal,
   type TestMember,
 } from './support/collaboration';
-import { addDocument, RECEIPT_PDF } from './support/files';
+import { addDocument, RECEIPT_PDF, TILE_PHOTO } from './support/files';
 import { createEmail, expect, test, type TestUser } from './support/fixtures';
 import { createUserWithProject, TODAY } from './support/smallProject';
 
@@ -166,11 +167,25 @@ test('a contractor removed from one of two projects keeps nothing of it', async 
   ]);
   const contractor = await createContractorWithProposal(owner);
   await createMember(owner, bathId, contractor.email);
+  const fileId = owner.getId('file');
+  await owner.home.commit([
+    createRow('fileDoc', fileId, {
+      projectId: kitchenId,
+      kind: 'other',
+      name: 'Tile sample',
+      mime: TILE_PHOTO.mimeType,
+      isSharedWithContractors: true,
+      createdAt: `${TODAY}T12:00:00Z`,
+    }),
+  ]);
+  await uploadContent(owner, 'fileDoc', fileId, TILE_PHOTO.buffer);
   const contractorDevice = await createDevice();
   const portal = contractorDevice.page;
   await contractorDevice.launch(contractor, SETTINGS);
   await openProject(portal);
   await expect.poll(() => readDeviceStorage(portal)).toContain(kitchenId);
+  await portal.getByRole('tab', { name: 'Files' }).click();
+  await expect.poll(() => readDeviceStorage(portal)).toContain(`${fileId}/thumbnail.jpg`);
 
   await device.launch(owner, SETTINGS);
   await openMembers(page);
@@ -179,7 +194,7 @@ test('a contractor removed from one of two projects keeps nothing of it', async 
   await expect(portal.getByText('You no longer have this project')).toBeVisible();
   await expect
     .poll(() => readDeviceStorage(portal))
-    .not.toMatch(new RegExp(`${kitchenId}|Kitchen remodel|Flooring`));
+    .not.toMatch(new RegExp(`${kitchenId}|${fileId}|Kitchen remodel|Flooring`));
   await portal.getByRole('button', { name: 'Back' }).click();
   await expect(portal.getByRole('button', { name: /^Guest bath/ })).toBeVisible();
 });

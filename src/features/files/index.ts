@@ -12,7 +12,6 @@ export { UploadBadge } from './components/UploadBadge';
 export { UploadNotice } from './components/UploadNotice';
 export { isImageMime, type ContentRow } from './domain/fileContent';
 export { sortNewestFirst } from './domain/fileList';
-export { useAddFileActions } from './hooks/useAddFileActions';
 export { useContentActions } from './hooks/useContentActions';
 export { useLocalFileResolver } from './hooks/useContentStore';
 export { useSourceActions, type ImportedContent } from './hooks/useSourceActions';

@@ -1,4 +1,4 @@
-import { ApiError, type ApiClient } from '@/shared/api';
+import { ApiError, hasErrorCode, type ApiClient } from '@/shared/api';
 import type { LocalFile, Services, Unsubscribe } from '@/shared/ports';
 import { PLAN_LIMIT_STATUS, type SyncEngine } from '@/shared/sync';
 import { SyncScheduler } from '@/shared/sync/engine/syncScheduler';
@@ -76,7 +76,9 @@ export class UploadQueue {
         const file = await contentStore.findOriginal(row);
         if (file) await this.uploadContent(row, file);
       } catch (error) {
-        if (error instanceof ApiError && error.isRefusal) {
+        // The row was deleted while it waited. It leaves the queue, and returns with Undo.
+        const isRowMissing = hasErrorCode(error, 'row_not_found');
+        if (error instanceof ApiError && error.isRefusal && !isRowMissing) {
           setUploadRefusal(row.id, { code: error.code, capabilities: this.getCapabilities(row) });
           if (error.status === PLAN_LIMIT_STATUS) planRefusalCodes.add(error.code);
         } else {

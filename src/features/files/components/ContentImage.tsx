@@ -5,14 +5,14 @@ import { View } from 'react-native';
 import { Button, LoadingState, Text } from '@/shared/ui';
 
 import type { ContentRow } from '../domain/fileContent';
-import { useContentFailureText } from '../hooks/useContentActions';
+import { useContentFailureText } from '../hooks/useContentFailureText';
 import { useContentUri } from '../hooks/useContentUri';
 import { FillImage } from './FillImage';
 import { PinchZoom } from './PinchZoom';
 
 const BACKDROP_BLUR_RADIUS = 40;
 
-/** Fits an image into a parent that clips. The thumbnail stands in for a missing original. */
+/** Fits an image into a parent that clips. The thumbnail shows until the original loads. */
 export function ContentImage({ row, label }: { row: ContentRow; label: string }): ReactNode {
   const { t } = useTranslation(['files', 'common']);
   const describeFailure = useContentFailureText();

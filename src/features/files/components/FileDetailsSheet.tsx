@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,20 +25,22 @@ export function FileDetailsSheet({ file, onClose }: FileDetailsSheetProps): Reac
     name: z.string().trim().min(1, t('common:nameRequired')),
     kind: z.enum(FILE_KINDS),
   });
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { name: file.name, kind: file.kind },
-  });
+  const [initialValues] = useState({ name: file.name, kind: file.kind });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: initialValues });
   const nameField = useFormField(form.control, 'name');
   const kindField = useFormField(form.control, 'kind');
 
+  // Only changed fields are written, so that a concurrent edit of the other one survives.
+  const saveDetails = ({ name, kind }: typeof initialValues): Promise<boolean> =>
+    commit([
+      updateRow('fileDoc', file.id, {
+        name: name === initialValues.name ? undefined : name,
+        kind: kind === initialValues.kind ? undefined : kind,
+      }),
+    ]);
+
   return (
-    <FormSheet
-      title={t('details.title')}
-      form={form}
-      onSave={fields => commit([updateRow('fileDoc', file.id, fields)])}
-      onClose={onClose}
-    >
+    <FormSheet title={t('details.title')} form={form} onSave={saveDetails} onClose={onClose}>
       <TextField label={t('common:name')} selectTextOnFocus {...nameField} />
       <View role="radiogroup" aria-label={t('details.kind')}>
         <ChipGroup>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RowSyncMarker } from '@/features/sync-status';
 import type { FileDoc } from '@/shared/domain/entities';
 import { useRow } from '@/shared/sync';
 import { Badge, ListRow, type ListRowProps } from '@/shared/ui';
@@ -25,8 +26,7 @@ export function FileRow({ file, shouldNameItem = false, ...rowProps }: FileRowPr
   const navigation = useNavigation();
   const item = useRow('item', shouldNameItem ? file.itemId : null);
   const summary = useFileSummary(file);
-  const status = useUploadStatus(file);
-  const sharedBadge = file.isSharedWithContractors && <Badge tone="accent" label={t('shared')} />;
+  const isUploaded = useUploadStatus(file).state === 'uploaded';
 
   return (
     <ListRow
@@ -40,7 +40,16 @@ export function FileRow({ file, shouldNameItem = false, ...rowProps }: FileRowPr
           </View>
         ) : undefined
       }
-      trailing={status.state === 'uploaded' ? sharedBadge : <UploadBadge status={status} />}
+      trailing={
+        isUploaded ? (
+          <>
+            {file.isSharedWithContractors && <Badge tone="accent" label={t('shared')} />}
+            <RowSyncMarker rowId={file.id} />
+          </>
+        ) : (
+          <UploadBadge row={file} />
+        )
+      }
       onPress={() => navigation.navigate('FilePreview', { fileId: file.id })}
       {...rowProps}
     />

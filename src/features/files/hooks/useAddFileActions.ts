@@ -28,8 +28,9 @@ export function useAddFileActions(
   const commit = useCommit();
 
   return useSourceActions('any', async ({ id, name, mime, sizeBytes, createdAt }) => {
-    const fileName =
-      name?.slice(0, MAX_NAME_LENGTH) || t(`photoName.${kind}`, { date: format.date(today) });
+    // Cut by code point, because the server refuses half of a surrogate pair.
+    const pickedName = [...(name ?? '')].slice(0, MAX_NAME_LENGTH).join('').trim();
+    const fileName = pickedName || t(`photoName.${kind}`, { date: format.date(today) });
     const fields = { projectId, itemId, kind, name: fileName, mime, sizeBytes, createdAt };
     if (await commit([createRow('fileDoc', id, fields)])) onAdded?.(id);
   });

@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorStatus, useRequestFailureText } from '@/shared/api';
 import { useServices, type LocalFile } from '@/shared/ports';
 import { showToast } from '@/shared/ui';
 
-import { ContentNotUploadedError } from '../application/contentStore';
-import type { ContentRow } from '../domain/fileContent';
+import { isImageMime, type ContentRow } from '../domain/fileContent';
+import { useContentFailureText } from './useContentFailureText';
 import { useLocalFileResolver } from './useContentStore';
 
 interface ContentActions {
@@ -15,19 +14,10 @@ interface ContentActions {
   shareContent: () => void;
 }
 
-/** Returns a function that explains why a row's content could not be loaded. */
-export function useContentFailureText(): (error: unknown) => string {
-  const { t } = useTranslation('files');
-  const describeRequestFailure = useRequestFailureText();
-  return error => {
-    if (error instanceof ContentNotUploadedError) return t('unavailable.notUploaded');
-    return hasErrorStatus(error, 404) ? t('unavailable.removed') : describeRequestFailure(error);
-  };
-}
-
 /** Hands a row's content to the system viewer or the share sheet, after downloading it. */
 export function useContentActions(row: ContentRow): ContentActions {
-  const { localFiles, share } = useServices();
+  const { t } = useTranslation(['files', 'common']);
+  const { dialogs, localFiles, share } = useServices();
   const resolveLocalFile = useLocalFileResolver();
   const describeFailure = useContentFailureText();
   const { mutate, isPending } = useMutation({
@@ -36,11 +26,25 @@ export function useContentActions(row: ContentRow): ContentActions {
     onError: error => showToast({ message: describeFailure(error), isError: true }),
   });
 
+  const shareFile = async (file: LocalFile): Promise<boolean> => {
+    // The server removes location metadata, so only a photo that is not uploaded can have it.
+    const canRevealLocation = row.storageKey === null && isImageMime(row.mime);
+    const isConfirmed =
+      !canRevealLocation ||
+      (await dialogs.confirm({
+        title: t('locationWarning.title'),
+        message: t('locationWarning.message'),
+        confirmLabel: t('share'),
+        cancelLabel: t('common:cancel'),
+      }));
+    return isConfirmed && share.shareFile(file);
+  };
+
   return {
     isBusy: isPending,
     // Without a viewer for its type, the file can still be sent to another app.
     openContent: () =>
-      mutate(async file => (await localFiles.openDocument(file)) || share.shareFile(file)),
-    shareContent: () => mutate(file => share.shareFile(file)),
+      mutate(async file => (await localFiles.openDocument(file)) || shareFile(file)),
+    shareContent: () => mutate(shareFile),
   };
 }

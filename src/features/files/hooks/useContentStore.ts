@@ -7,13 +7,13 @@ import { ContentStore } from '../application/contentStore';
 import type { ContentRow } from '../domain/fileContent';
 
 export function useContentStore(): ContentStore {
-  const { localFiles } = useServices();
+  const services = useServices();
   const userId = useSessionUser().id;
   const index = useUserStore();
   const api = useApi();
   return useMemo(
-    () => new ContentStore(userId, localFiles, index, api),
-    [api, index, localFiles, userId],
+    () => new ContentStore(userId, services, index, api),
+    [api, index, services, userId],
   );
 }
 

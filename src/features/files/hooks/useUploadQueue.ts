@@ -5,11 +5,11 @@ import { getPaywallReason } from '@/features/plans';
 import { useServices } from '@/shared/ports';
 import { useApi, useSyncEngine } from '@/shared/sync';
 
-import { isContentObsolete } from '../application/isContentObsolete';
 import { UploadQueue } from '../application/uploadQueue';
+import { useContentCleanup } from './useContentCleanup';
 import { useContentStore } from './useContentStore';
 
-/** Uploads files and photos in the background. Mount it once, while a user is signed in. */
+/** Uploads content in the background and cleans up after it. Mount it once, while signed in. */
 export function useUploadQueue(): void {
   const navigation = useNavigation();
   const services = useServices();
@@ -20,14 +20,11 @@ export function useUploadQueue(): void {
     navigation.navigate('Paywall', { reason: getPaywallReason(code) }),
   );
 
+  useContentCleanup();
   useEffect(() => {
     const onPlanRefusal = (code: string): void => openPaywall(code);
     const queue = new UploadQueue({ engine, api, contentStore, services, onPlanRefusal });
     void queue.start();
-    // Done at launch, when no deletion can still be undone.
-    contentStore
-      .removeObsoleteContent((homeId, rowId) => isContentObsolete(engine, homeId, rowId))
-      .catch(services.crashReports.recordError);
     return () => {
       void queue.stop();
     };

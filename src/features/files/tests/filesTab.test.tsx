@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { updateRow } from '@/shared/domain/changes';
 
 import { buildRow } from '../../../../dev/testing';
 import { BYTES_PER_MEGABYTE } from '../domain/fileContent';
@@ -18,6 +20,24 @@ test('a filter lists only the files of its kind', async () => {
 
   expect(await screen.findByText('Range guide')).toBeOnTheScreen();
   expect(screen.queryByText('Lumber')).toBeNull();
+});
+
+test('a file that is renamed offline is marked as waiting', async () => {
+  const file = buildRow('fileDoc', { projectId: project.id, mime: PERMIT.mime, storageKey: 'key' });
+  const { device } = await renderFilesTab({ rows: { fileDoc: [file] } });
+  act(() => device.services.connectivity.setOnline(false));
+
+  await act(() => device.commit([updateRow('fileDoc', file.id, { name: 'Permit' })]));
+
+  expect(screen.getByRole('img', { name: /waiting/i })).toBeOnTheScreen();
+});
+
+test('a long name is cut between two characters', async () => {
+  const { device } = await renderFilesTab();
+
+  await addFile(device, { ...PERMIT, name: `a${'🔨'.repeat(200)}` });
+
+  expect(device.reader.listRows('fileDoc')).toMatchObject([{ name: `a${'🔨'.repeat(199)}` }]);
 });
 
 test('a file over 25 MB is refused at once, with the limit', async () => {

@@ -7,6 +7,19 @@ import type { WebPageMetadata } from '@/shared/ports';
 
 import { getSiteName, MAX_URL_LENGTH } from '../domain/productUrl';
 
+export type PinFormValues = Pick<InspirationPin, 'boardId' | 'roomIds' | 'itemIds'> & {
+  title: string;
+};
+
+/** Writes only the changed fields, so that a concurrent edit of another field survives. */
+export function buildPinEdit(pin: InspirationPin, values: PinFormValues): Change[] {
+  const fields = { ...values, title: values.title.trim() || null };
+  const changedEntries = Object.entries(fields).filter(
+    ([field, value]) => JSON.stringify(pin[field as keyof PinFormValues]) !== JSON.stringify(value),
+  );
+  return [updateRow('inspirationPin', pin.id, Object.fromEntries(changedEntries))];
+}
+
 export function buildBoardDeletion(reader: HomeReader, boardId: string): Change[] {
   const pins = reader.listRowsBy('inspirationPin', 'boardId', boardId);
   return [...pins.map(pin => deleteRow('inspirationPin', pin.id)), deleteRow('board', boardId)];

@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RoomMultiPicker } from '@/features/rooms';
-import { updateRow } from '@/shared/domain/changes';
 import type { InspirationPin } from '@/shared/domain/entities';
 import { useCommit, useRows } from '@/shared/sync';
 import { FormSheet, Section, SelectField, TextField, useFormField } from '@/shared/ui';
 
+import { buildPinEdit } from '../application/buildPinChanges';
 import { ItemTagPicker } from './ItemTagPicker';
 
 interface PinEditSheetProps {
@@ -21,8 +21,9 @@ export function PinEditSheet({ pin, onClose }: PinEditSheetProps): ReactNode {
   const boardOptions = useRows('board')
     .map(board => ({ value: board.id, label: board.name }))
     .sort((a, b) => a.label.localeCompare(b.label));
-  const { boardId, roomIds, itemIds } = pin;
-  const form = useForm({ defaultValues: { title: pin.title ?? '', boardId, roomIds, itemIds } });
+  const [initialPin] = useState(pin);
+  const { title, boardId, roomIds, itemIds } = initialPin;
+  const form = useForm({ defaultValues: { title: title ?? '', boardId, roomIds, itemIds } });
   const titleField = useFormField(form.control, 'title');
   const boardField = useFormField(form.control, 'boardId');
   const roomsField = useFormField(form.control, 'roomIds');
@@ -32,9 +33,7 @@ export function PinEditSheet({ pin, onClose }: PinEditSheetProps): ReactNode {
     <FormSheet
       title={t('edit.title')}
       form={form}
-      onSave={({ title, ...fields }) =>
-        commit([updateRow('inspirationPin', pin.id, { ...fields, title: title.trim() || null })])
-      }
+      onSave={values => commit(buildPinEdit(initialPin, values))}
       onClose={onClose}
     >
       <TextField label={t('edit.pinTitle')} {...titleField} />

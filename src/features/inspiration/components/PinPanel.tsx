@@ -39,8 +39,7 @@ export function PinPanel({
   const label = usePinLabel(pin);
   const canEdit = useCanEditPin(pin);
   const boardName = useRow('board', pin.boardId)?.name;
-  const status = useUploadStatus(pin);
-  const isDeviceOnly = status.state === 'deviceOnly';
+  const isDeviceOnly = useUploadStatus(pin).state === 'deviceOnly';
 
   return (
     <Footer>
@@ -50,7 +49,7 @@ export function PinPanel({
             {label}
           </Text>
           {isDeviceOnly ? (
-            <UploadBadge status={status} />
+            <UploadBadge row={pin} />
           ) : (
             <Text variant="secondary" numberOfLines={1} className="max-w-full">
               {pin.url ? getSiteName(pin.url) : boardName}

@@ -6,7 +6,7 @@ import { ContentThumbnail, FillImage } from '@/features/files';
 import type { InspirationPin } from '@/shared/domain/entities';
 import { Icon } from '@/shared/ui';
 
-/** Covers its parent with a pin's photo, its page's image, or a stand-in for a page without one. */
+/** Covers its parent with a pin's photo, its page's image, or an icon for a page without one. */
 export function PinThumbnail({ pin }: { pin: InspirationPin }): ReactNode {
   if (pin.kind === 'photo') return <ContentThumbnail row={pin} />;
   return (

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { UploadBadge, useUploadStatus } from '@/features/files';
+import { RowSyncMarker } from '@/features/sync-status';
 import type { InspirationPin } from '@/shared/domain/entities';
 import { Icon, Text } from '@/shared/ui';
 
@@ -27,7 +28,7 @@ export function PinTile({
 }: PinTileProps): ReactNode {
   const navigation = useNavigation();
   const label = usePinLabel(pin);
-  const status = useUploadStatus(pin);
+  const isUploaded = useUploadStatus(pin).state === 'uploaded';
 
   return (
     <Pressable
@@ -39,11 +40,11 @@ export function PinTile({
       <View className="overflow-hidden rounded-card bg-muted" style={{ aspectRatio }}>
         <PinThumbnail pin={pin} />
         <View className="absolute inset-x-2 bottom-2 items-start">
-          <UploadBadge status={status} />
+          <UploadBadge row={pin} />
         </View>
       </View>
-      {(pin.title !== null || pin.url !== null) && (
-        <View className="px-1">
+      <View className="flex-row gap-1 px-1">
+        <View className="flex-1">
           {pin.title !== null && (
             <Text variant="secondaryStrong" numberOfLines={2}>
               {pin.title}
@@ -58,7 +59,8 @@ export function PinTile({
             </View>
           )}
         </View>
-      )}
+        {isUploaded && <RowSyncMarker rowId={pin.id} />}
+      </View>
     </Pressable>
   );
 }

@@ -1,8 +1,11 @@
+import { updateRow } from '@/shared/domain/changes';
+
 import { buildRow, createHomeReader } from '../../../../dev/testing/rows';
 import {
   buildBoardDeletion,
   buildItemFromPin,
   buildMetadataChanges,
+  buildPinEdit,
 } from '../application/buildPinChanges';
 import { listPins, selectCoverPins } from '../domain/pins';
 
@@ -51,6 +54,14 @@ test('a page supplies its image but keeps the title that the user typed', () => 
     title: 'For the hall',
     imageUrl: metadata.imageUrl,
   });
+});
+
+test('an edit writes only the changed fields', () => {
+  const values = { title: ' Lamp ', boardId: board.id, roomIds: [], itemIds: [] };
+
+  expect(buildPinEdit(pin, values)).toEqual([
+    updateRow('inspirationPin', pin.id, { title: 'Lamp' }),
+  ]);
 });
 
 describe('an item made from a pin', () => {
