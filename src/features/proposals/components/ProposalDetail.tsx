@@ -29,7 +29,7 @@ export function ProposalDetail({ proposal }: { proposal: DateProposal }): ReactN
             trailing={!preview && <ProposalBadge proposal={proposal} />}
           />
         </CardList>
-        <Section title={t(preview ? 'ifApproved' : 'review.currentSchedule')}>
+        <Section title={t(preview ? 'ifApproved' : 'currentSchedule')}>
           <PhaseTimeline schedule={preview ?? review.schedule} baseline={review.schedule} />
         </Section>
         {preview && (

@@ -75,11 +75,9 @@ export function ProposalForm({ projectId, schedule, initialPhase }: ProposalForm
           maxLength={MAX_REASON_LENGTH}
           {...reasonField}
         />
-        {proposedSchedule && (
-          <Section title={t('ifApproved')}>
-            <PhaseTimeline schedule={proposedSchedule} baseline={schedule} />
-          </Section>
-        )}
+        <Section title={t(proposedSchedule ? 'ifApproved' : 'currentSchedule')}>
+          <PhaseTimeline schedule={proposedSchedule ?? schedule} baseline={schedule} />
+        </Section>
       </ScrollBody>
       <Footer>
         {proposedSchedule && (

@@ -25,7 +25,7 @@ type ProposalValues = ProposedDates & { reason: string };
 interface ProposalForm {
   control: Control<ProposalValues>;
   earliestStart: CalendarDate | null;
-  /** Null while the dates do not fit. */
+  /** Null while the dates are unchanged or do not fit. */
   proposedSchedule: Schedule | null;
   isSubmitting: boolean;
   selectPhase: (phaseId: string) => void;
@@ -92,7 +92,9 @@ export function useProposalForm(
   return {
     control,
     earliestStart: getEarliestPhaseStart(schedule, values.phaseId),
-    proposedSchedule: applyProposal(schedule, values),
+    proposedSchedule: findProposalProblem(schedule, values)
+      ? null
+      : applyProposal(schedule, values),
     isSubmitting,
     selectPhase: phaseId => setDates(getCurrentDates(findPhase(schedule, phaseId) ?? initialPhase)),
     selectStart: newStart => {
