@@ -40,6 +40,8 @@ export function useMemberAction(): (action: MemberAction, member: Member) => Pro
     } else if (action === 'transfer') {
       await api.post('/homes/{homeId}/transfer', { path, body: { memberId: member.id } });
     } else {
+      // Leaving erases this home's unsent edits, so they are sent first.
+      if (action === 'leave') await engine.syncNow();
       await api.delete('/homes/{homeId}/members/{memberId}', { path });
     }
   };

@@ -19,9 +19,9 @@ export function useAssigneeChoices(assignees: readonly Assignee[]): AssigneeChoi
   const user = useSessionUser();
   const options = [
     { value: null, label: t('assignee.nobody') },
-    ...(user ? [{ value: user.id, label: t('assignee.self') }] : []),
+    { value: user.id, label: t('assignee.self') },
     ...assignees
-      .filter(({ userId }) => userId !== user?.id)
+      .filter(({ userId }) => userId !== user.id)
       .map(({ userId, name }) => ({ value: userId, label: name })),
   ];
   return {

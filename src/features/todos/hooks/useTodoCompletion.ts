@@ -19,7 +19,7 @@ export function useTodoCompletion(tasks: readonly Task[]): TodoCompletion {
 
   const canComplete = (task: Task): boolean =>
     isProjectEditable(home, task.projectId) ||
-    (Boolean(home?.capabilities.canContribute) && task.assigneeId === user?.id);
+    (Boolean(home?.capabilities.canContribute) && task.assigneeId === user.id);
 
   return {
     canComplete,

@@ -25,6 +25,10 @@ async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+// With real timers, FlashList can update its state after a test's last `act`.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('Undo restores a deleted to-do with its subtasks', async () => {
   const { device } = await renderTab();
   await pressButton(/^Inspection/);
