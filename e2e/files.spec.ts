@@ -16,6 +16,14 @@ import {
   TILE_PHOTO,
 } from './support/files';
 import { createUser, expect, test, type TestUser } from './support/fixtures';
+import {
+  createUserWithNote,
+  fillAndAutosave,
+  openNote,
+  pullNoteBodies,
+  submitText,
+} from './support/notes';
+import { openProjectTab } from './support/projectTabs';
 import { waitForRender } from './support/scene';
 import { createUserWithProject } from './support/smallProject';
 
@@ -118,6 +126,56 @@ test('a pin tagged with an item shows on that item', async ({ page, device }) =>
   await expect(page.getByRole('button', { name: 'Green tile' })).toBeVisible();
 });
 
+test('subtasks count toward their to-do and reach the server', async ({ page, device }) => {
+  const user = await createUserWithProject({});
+  await device.launch(user);
+  await openProjectTab(page, 'To-dos');
+
+  await submitText(page, 'New to-do', 'Inspection');
+  await page.getByRole('button', { name: 'Add a subtask to Inspection' }).click();
+  await submitText(page, 'New subtask', 'Book it');
+  await submitText(page, 'New subtask', 'Post the permit');
+  await page.getByRole('checkbox', { name: 'Book it' }).click();
+
+  await expect(page.getByRole('button', { name: 'Inspection 1 of 2' })).toBeVisible();
+  await expect
+    .poll(async () => {
+      const rows = await user.home.pullRows();
+      const subtasks = rows.listRows('task').filter(task => task.parentId !== null);
+      return subtasks.map(({ title, done }) => [title, done]).sort();
+    })
+    .toEqual([
+      ['Book it', true],
+      ['Post the permit', false],
+    ]);
+});
+
+test('a note conflict keeps the latest text of both devices', async ({
+  page,
+  device,
+  createDevice,
+}) => {
+  const user = await createUserWithNote('Tile');
+  const otherDevice = await createDevice();
+  for (const editingDevice of [device, otherDevice]) {
+    await openNote(editingDevice, user);
+    await editingDevice.page.getByRole('button', { name: 'Edit note' }).click();
+  }
+
+  await device.goOffline();
+  await fillAndAutosave(page, 'Tile: white');
+  await fillAndAutosave(page, 'Tile: white, café grout 🔨');
+  await fillAndAutosave(otherDevice.page, 'Tile: green');
+  await expect.poll(() => pullNoteBodies(user)).toEqual(['Tile: green']);
+  await device.goOnline();
+
+  await expect
+    .poll(() => pullNoteBodies(user))
+    .toEqual(['Tile: green', 'Tile: white, café grout 🔨']);
+  await otherDevice.page.getByRole('button', { name: /^There’s another version/ }).click();
+  await expect(otherDevice.page.getByText('This is the other version')).toBeVisible();
+});
+
 test('a product page becomes a checklist item with its title and link', async ({
   page,
   device,
@@ -152,7 +210,8 @@ test('a free plan’s photo stays on the phone until an upgrade', async ({ page,
 });
 
 test('a photo is scaled down when picked', async ({ page, device }) => {
-  await device.launch(await addBoard(await createUser()));
+  // The free plan does not upload it, so the tile keeps showing the picked file.
+  await device.launch(await addBoard(await createUser({ plan: 'free' })));
   await openBoard(page, 'Tile');
 
   await addPhotoPin(device, { ...TILE_PHOTO, buffer: await drawPhoto(page, 4096, 3072) });

@@ -19,6 +19,8 @@ export interface OnlineDemoContext extends DemoContext {
   /** Signed in as the home's owner. */
   api: AxiosInstance;
   emails: { owner: string; cohomeowner: string; contractor: string };
+  /** False leaves the photo pins without content, which saves about a third of the seeding time. */
+  hasPinPhotos: boolean;
 }
 
 /** The exports of a `dev/demo/<feature>.ts` file. */

@@ -11,10 +11,11 @@ export async function seedDemoHome(
   owner: DevAccount,
   today: CalendarDate,
   emails: OnlineDemoContext['emails'],
+  { hasPinPhotos = true } = {},
 ): Promise<void> {
   loadedParts ??= loadDemoParts();
   const reader = await owner.home.pullRows();
-  const context: OnlineDemoContext = { ...owner, today, emails, reader };
+  const context: OnlineDemoContext = { ...owner, today, emails, reader, hasPinPhotos };
 
   for (const part of await loadedParts) {
     if (part.buildChanges) {

@@ -72,6 +72,7 @@ export function buildChanges({ getId, today }: DemoContext): Change[] {
 }
 
 export async function seedOnline(context: OnlineDemoContext): Promise<void> {
+  if (!context.hasPinPhotos) return;
   const photos = Object.values(PINS_BY_BOARD).flatMap(pins => pins.filter(pin => !pin.url));
   await Promise.all(
     photos.map(({ key }) =>

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createRow } from '@/shared/domain/changes';
-
 import { openProject } from '../support/collaboration';
+import { EMPTY_PROJECT_OPTIONS } from '../support/emptyProject';
 import type { Scene } from '../support/scene';
 
 async function openActivity(page: Page): Promise<void> {
@@ -22,15 +21,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'empty',
-    user: { home: 'empty' },
-    prepare: ({ home, getId }) =>
-      home.commit([
-        createRow('project', getId('project'), {
-          name: 'Kitchen remodel',
-          templateKey: 'kitchen',
-          startDate: '2027-03-01',
-        }),
-      ]),
+    ...EMPTY_PROJECT_OPTIONS,
     async open({ page }) {
       await openActivity(page);
       await page.getByText('No changes yet').waitFor();

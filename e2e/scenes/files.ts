@@ -1,5 +1,4 @@
-import { createRow } from '@/shared/domain/changes';
-
+import { EMPTY_PROJECT_OPTIONS } from '../support/emptyProject';
 import {
   addDocument,
   openFilesTab,
@@ -24,15 +23,7 @@ export const scenes: Scene[] = [
   { name: 'list', isMain: true, open: openList },
   {
     name: 'empty',
-    user: { home: 'empty' },
-    prepare: ({ home, getId }) =>
-      home.commit([
-        createRow('project', getId('project'), {
-          name: 'Kitchen remodel',
-          templateKey: 'kitchen',
-          startDate: '2027-03-01',
-        }),
-      ]),
+    ...EMPTY_PROJECT_OPTIONS,
     open: ({ page }) => openFilesTab(page),
   },
   {

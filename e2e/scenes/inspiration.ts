@@ -11,6 +11,7 @@ import {
 import type { Scene, SceneContext } from '../support/scene';
 
 const COVER_IMAGE_COUNT = 12;
+const USER_WITH_PHOTOS = { hasPinPhotos: true };
 
 async function openKitchenBoard({ page }: SceneContext): Promise<void> {
   await openBoard(page, 'Kitchen ideas');
@@ -32,6 +33,7 @@ const emptyBoardOptions: Pick<Scene, 'user' | 'prepare'> = {
 export const scenes: Scene[] = [
   {
     name: 'boards',
+    user: USER_WITH_PHOTOS,
     isMain: true,
     async open({ page }) {
       await openInspiration(page);
@@ -39,7 +41,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'empty', user: { home: 'empty' }, open: ({ page }) => openInspiration(page) },
-  { name: 'board', isMain: true, open: openKitchenBoard },
+  { name: 'board', user: USER_WITH_PHOTOS, isMain: true, open: openKitchenBoard },
   { name: 'board-empty', ...emptyBoardOptions, open: ({ page }) => openBoard(page, 'Tile') },
   {
     name: 'board-device-only',
@@ -60,15 +62,18 @@ export const scenes: Scene[] = [
   },
   {
     name: 'viewer',
+    user: USER_WITH_PHOTOS,
     isMain: true,
     open: context => openPin(context, 'Dome pendants over the island'),
   },
   {
     name: 'viewer-product',
+    user: USER_WITH_PHOTOS,
     open: context => openPin(context, 'Pull-down faucet, brushed brass'),
   },
   {
     name: 'edit-pin',
+    user: USER_WITH_PHOTOS,
     async open(context) {
       const { page } = context;
       await openPin(context);
@@ -77,6 +82,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'add-to-checklist',
+    user: USER_WITH_PHOTOS,
     async open(context) {
       const { page } = context;
       await openPin(context);
@@ -85,6 +91,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'tagged-item',
+    user: USER_WITH_PHOTOS,
     async open(context) {
       const { page } = context;
       await openPin(context);

@@ -1,6 +1,7 @@
 import { sendInvitation } from '../../dev/accounts/memberships';
 import { openSettings } from '../support/accountActions';
 import { openMembers, openUser } from '../support/collaboration';
+import { EMPTY_PROJECT_OPTIONS } from '../support/emptyProject';
 import type { Scene, SceneContext } from '../support/scene';
 import { createEmail } from '../support/users';
 
@@ -10,7 +11,7 @@ async function openMemberList({ page }: SceneContext): Promise<void> {
 }
 
 async function openInviteForm(context: SceneContext): Promise<void> {
-  await openMemberList(context);
+  await openMembers(context.page);
   await context.page.getByRole('button', { name: 'Invite someone' }).click();
   await context.page.getByRole('textbox', { name: 'Their e-mail' }).waitFor();
 }
@@ -59,6 +60,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'invite-contractor',
+    ...EMPTY_PROJECT_OPTIONS,
     isMain: true,
     async open(context) {
       await openInviteForm(context);
@@ -67,6 +69,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'invite-invalid',
+    user: { home: 'empty' },
     async open(context) {
       await openInviteForm(context);
       await context.page.getByRole('textbox', { name: 'Their e-mail' }).fill('partner@');
@@ -76,10 +79,11 @@ export const scenes: Scene[] = [
   },
   {
     name: 'invitation',
+    ...EMPTY_PROJECT_OPTIONS,
     isMain: true,
     async open({ page, device, user }) {
       const email = createEmail('electrician');
-      await sendInvitation(user, email, user.getId('project.kitchen'));
+      await sendInvitation(user, email, user.getId('project'));
       await device.launch(await openUser(email));
       await page.getByRole('button', { name: 'Accept' }).waitFor();
     },

@@ -1,5 +1,6 @@
 import { deleteRow, updateRow } from '@/shared/domain/changes';
 
+import { EMPTY_PROJECT_OPTIONS } from '../support/emptyProject';
 import { openProjectTab } from '../support/projectTabs';
 import type { Scene, SceneContext } from '../support/scene';
 import type { TestUser } from '../support/users';
@@ -22,15 +23,12 @@ export const scenes: Scene[] = [
   { name: 'list', isMain: true, prepare: createConflict, open: openNotes() },
   {
     name: 'empty',
-    async prepare({ home }) {
-      const notes = (await home.pullRows()).listRows('note');
-      await home.commit(notes.map(note => deleteRow('note', note.id)));
-    },
+    ...EMPTY_PROJECT_OPTIONS,
     open: openNotes(),
   },
   { name: 'preview', isMain: true, open: openNotes(/^Walkthrough/) },
   { name: 'editor', isMain: true, open: openNotes(/^Walkthrough/, /^Edit note/) },
-  { name: 'new', open: openNotes(/^New note/) },
+  { name: 'new', ...EMPTY_PROJECT_OPTIONS, open: openNotes(/^Write a note/) },
   { name: 'conflict-copy', prepare: createConflict, open: openNotes(/Other version/) },
   {
     name: 'deleted-elsewhere',

@@ -1,4 +1,5 @@
-import { openPortal, openProject } from '../support/collaboration';
+import { createMember, openPortal, openProject } from '../support/collaboration';
+import { EMPTY_PROJECT_OPTIONS } from '../support/emptyProject';
 import type { Scene, SceneContext } from '../support/scene';
 
 async function openPortalTab(context: SceneContext, name: string): Promise<void> {
@@ -23,6 +24,17 @@ export const scenes: Scene[] = [
     name: 'read-only',
     user: { plan: 'lapsed' },
     open: context => openPortalTab(context, 'Schedule'),
+  },
+  {
+    name: 'access-ended',
+    ...EMPTY_PROJECT_OPTIONS,
+    async open({ page, device, user }) {
+      const contractor = await createMember(user, user.getId('project'));
+      await device.launch(contractor);
+      await openProject(page);
+      await user.api.delete(`/homes/${user.homeId}/members/${contractor.memberId}`);
+      await page.getByText('You no longer have this project').waitFor();
+    },
   },
   {
     name: 'settings',

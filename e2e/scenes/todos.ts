@@ -1,5 +1,4 @@
-import { deleteRow } from '@/shared/domain/changes';
-
+import { EMPTY_PROJECT_OPTIONS } from '../support/emptyProject';
 import { openProjectTab } from '../support/projectTabs';
 import type { Scene, SceneContext } from '../support/scene';
 
@@ -22,10 +21,7 @@ export const scenes: Scene[] = [
   { name: 'list', isMain: true, open: openTodos },
   {
     name: 'empty',
-    async prepare({ home }) {
-      const tasks = (await home.pullRows()).listRows('task');
-      await home.commit(tasks.map(task => deleteRow('task', task.id)));
-    },
+    ...EMPTY_PROJECT_OPTIONS,
     open: openTodos,
   },
   createButtonScene('add-subtask', /^Add a subtask to Get ready/),

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { readMedia } from '../../dev/demo/media/upload';
 import type { Device } from './device';
+import { openProjectTab } from './projectTabs';
 
 export const RECEIPT_PDF = {
   name: 'Cabinet receipt.pdf',
@@ -18,12 +19,8 @@ export const TILE_PHOTO = {
 
 type ChosenFile = Parameters<Device['pickFile']>[1];
 
-export async function openFilesTab(page: Page): Promise<void> {
-  await page
-    .getByRole('button', { name: /^Kitchen remodel/ })
-    .first()
-    .click();
-  await page.getByRole('tab', { name: 'Files' }).click();
+export function openFilesTab(page: Page): Promise<void> {
+  return openProjectTab(page, 'Files');
 }
 
 export async function openInspiration(page: Page): Promise<void> {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { toCalendarDate } from '@/shared/domain/calendarDate';
 import type { CalendarDate } from '@/shared/domain/calendarDate';
@@ -22,6 +22,8 @@ export interface UserOptions extends HomeOptions {
   home?: 'none' | 'empty' | 'demo';
   /** The day that the demo home's dates are relative to. */
   today?: CalendarDate;
+  /** Uploads the demo home's inspiration photos. Defaults to true only for screenshots. */
+  hasPinPhotos?: boolean;
 }
 
 export interface TestUser extends DevAccount {
@@ -39,6 +41,7 @@ export async function createUser({
   plan = 'paid',
   home = 'empty',
   today = toCalendarDate(Date.now()),
+  hasPinPhotos,
   ...homeOptions
 }: UserOptions = {}): Promise<TestUser> {
   const user: TestUser = {
@@ -56,7 +59,9 @@ export async function createUser({
     await user.createHome(homeOptions);
   }
   if (home === 'demo') {
-    await seedDemoHome(user, today, user.emails);
+    await seedDemoHome(user, today, user.emails, {
+      hasPinPhotos: hasPinPhotos ?? test.info().project.name === 'screenshots',
+    });
     await user.setPlan(plan);
   }
   return user;
