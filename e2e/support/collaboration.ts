@@ -1,3 +1,4 @@
+/// <reference lib="dom.asynciterable" />
 import type { Page } from '@playwright/test';
 
 import { createRow } from '@/shared/domain/changes';
@@ -54,7 +55,7 @@ export async function openMembers(page: Page): Promise<void> {
   await page.getByRole('heading', { name: 'Members' }).waitFor();
 }
 
-/** Returns every key and value that the app has stored on the device. */
+/** Returns every key, value and file path that the app has stored on the device. */
 export function readDeviceStorage(page: Page): Promise<string> {
   return page.evaluate(async () => {
     const waitForResult = <Result>(request: IDBRequest<Result>): Promise<Result> =>
@@ -62,7 +63,18 @@ export function readDeviceStorage(page: Page): Promise<string> {
         request.onsuccess = () => resolve(request.result);
         request.onerror = () => reject(request.error);
       });
-    const contents: unknown[] = [{ ...localStorage }];
+    const listFilePaths = async (directory: FileSystemDirectoryHandle): Promise<string[]> => {
+      const paths: string[] = [];
+      for await (const entry of directory.values()) {
+        const isDirectory = entry instanceof FileSystemDirectoryHandle;
+        // The app may remove a directory while it is being listed.
+        const childPaths = isDirectory ? await listFilePaths(entry).catch(() => []) : [''];
+        paths.push(...childPaths.map(childPath => `/${entry.name}${childPath}`));
+      }
+      return paths;
+    };
+    const filePaths = await listFilePaths(await navigator.storage.getDirectory());
+    const contents: unknown[] = [{ ...localStorage }, filePaths];
     for (const { name = '' } of await indexedDB.databases()) {
       const database = await waitForResult(indexedDB.open(name));
       for (const storeName of Array.from(database.objectStoreNames)) {
