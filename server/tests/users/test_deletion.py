@@ -168,6 +168,18 @@ async def test_devices_pull_the_rows_that_lost_a_deleted_member(owner, cohomeown
     assert task["assigneeId"] is None
 
 
+async def test_offline_todo_for_a_deleted_member_is_kept_unassigned(
+    owner, cohomeowner, project_id, run_jobs
+):
+    await cohomeowner.client.delete("/me")
+    await run_jobs()
+
+    assignee_id = str(cohomeowner.user_id)
+    task_id = await owner.create_row("task", projectId=project_id, assigneeId=assignee_id)
+
+    assert (await owner.get_row("task", task_id))["assigneeId"] is None
+
+
 async def test_pending_proposal_is_withdrawn(owner, contractor, proposal_id):
     await contractor.client.delete("/me")
 

@@ -9,6 +9,7 @@ from newel.entities import ENTITIES_BY_TABLE_NAME
 from newel.errors import InvalidRequestError
 from newel.sync.batch import Batch
 from newel.sync.changes import Change
+from newel.users.queries import is_user_deleted
 
 
 def iterate_references(change: Change) -> Iterator[tuple[str, str, UUID]]:
@@ -32,7 +33,9 @@ async def check_references(batch: Batch, change: Change) -> None:
 
 async def _is_valid_reference(batch: Batch, table_name: str, row_id: UUID) -> bool:
     if table_name == "user_account":
-        return await has_joined_home(batch.transaction, row_id, batch.home_id)
+        has_joined = await has_joined_home(batch.transaction, row_id, batch.home_id)
+        # The entity's rule clears a deleted user. A refusal could never be retried successfully.
+        return has_joined or await is_user_deleted(batch.transaction, row_id)
     entity = ENTITIES_BY_TABLE_NAME[table_name]
     row = batch.get_row(entity, row_id)
     access = batch.actor.access
