@@ -5,6 +5,7 @@ import { useActivityAction } from '@/features/activity';
 import { useChecklistTransferActions } from '@/features/checklist-transfer';
 import { useCalendarExportActions } from '@/features/export';
 import { useInviteActions } from '@/features/members';
+import { useProfessionalsAction } from '@/features/professionals';
 import { useCompletionActions } from '@/features/records';
 import type { Project } from '@/shared/domain/entities';
 import { useRow } from '@/shared/sync';
@@ -30,6 +31,7 @@ export function useProjectWorkspace({ projectId, tab }: ProjectRouteParams): Pro
   const navigation = useNavigation();
   const completionActions = useCompletionActions(projectId);
   const inviteActions = useInviteActions(projectId);
+  const professionalsAction = useProfessionalsAction(projectId);
   const activityAction = useActivityAction(projectId);
   const calendarActions = useCalendarExportActions(projectId);
   const transferActions = useChecklistTransferActions(projectId);
@@ -48,6 +50,7 @@ export function useProjectWorkspace({ projectId, tab }: ProjectRouteParams): Pro
     menuActions: [
       ...(actionsByTab[selectedTab] ?? []),
       ...completionActions,
+      professionalsAction,
       ...inviteActions,
       activityAction,
     ],

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { isProjectOpen, useSchedule } from '@/features/schedule';
-import { deleteRow, updateRow } from '@/shared/domain/changes';
+import { updateRow } from '@/shared/domain/changes';
 import type { Project } from '@/shared/domain/entities';
-import { useCommit } from '@/shared/sync';
+import { useCommit, useHomeReader } from '@/shared/sync';
 
+import { buildProjectDeletion } from '../application/buildProjectDeletion';
 import { getUnarchivedStatus } from '../domain/projectStatus';
 import { useCanOpenProject } from './useCanOpenProject';
 
@@ -21,6 +22,7 @@ export interface ProjectActions {
 export function useProjectActions(project: Project): ProjectActions {
   const { t } = useTranslation('projects');
   const navigation = useNavigation();
+  const reader = useHomeReader();
   const commit = useCommit();
   const schedule = useSchedule(project.id);
   const canOpenProject = useCanOpenProject();
@@ -35,7 +37,7 @@ export function useProjectActions(project: Project): ProjectActions {
       }
     },
     deleteProject: async () => {
-      if (await commit([deleteRow('project', id)], { undoMessage: t('deleted', { name }) })) {
+      if (await commit(buildProjectDeletion(reader, id), { undoMessage: t('deleted', { name }) })) {
         navigation.goBack();
       }
     },
