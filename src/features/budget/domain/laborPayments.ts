@@ -1,11 +1,11 @@
-import { findPhase, isProjectOpen, readSchedule, type Schedule } from '@/features/schedule';
+import { findPhase, readSchedule, type Schedule } from '@/features/schedule';
 import type { CalendarDate } from '@/shared/domain/calendarDate';
 import { sumBy } from '@/shared/domain/decimal';
 import type { LaborEntry, LaborPayment, Project } from '@/shared/domain/entities';
 import type { HomeReader } from '@/shared/domain/homeReader';
 import type { Milliunits } from '@/shared/domain/money';
 
-import { computeBalance, readLaborBalance } from './balances';
+import { computeBalance, sumExpenses } from './balances';
 
 export interface ScheduledPayment {
   payment: LaborPayment;
@@ -24,6 +24,17 @@ function compareDueDates(first: ScheduledPayment, second: ScheduledPayment): num
   const getSortKey = ({ dueDate, payment }: ScheduledPayment): string =>
     `${dueDate ?? NO_DUE_DATE} ${payment.id}`;
   return getSortKey(first) < getSortKey(second) ? -1 : 1;
+}
+
+/** A refund lowers the estimate, and counts here as lowering the schedule too. */
+function computeAmountOwed(
+  reader: HomeReader,
+  entry: LaborEntry,
+  scheduledTotal: Milliunits,
+): Milliunits {
+  const expenses = reader.listRowsBy('expense', 'laborEntryId', entry.id);
+  const refundTotal = sumBy(expenses, ({ amount }) => Math.max(0, -amount));
+  return Math.max(entry.estimate, scheduledTotal - refundTotal) - sumExpenses(expenses);
 }
 
 function listEntryPayments(
@@ -45,7 +56,7 @@ function listEntryPayments(
 
   // An expense that names no payment settles the earliest ones, so that no more is due than is owed.
   const scheduledTotal = sumBy(payments, ({ payment }) => payment.amount);
-  const owed = Math.max(entry.estimate, scheduledTotal) - readLaborBalance(reader, entry).paid;
+  const owed = computeAmountOwed(reader, entry, scheduledTotal);
   let credit = Math.max(0, sumBy(payments, ({ remaining }) => remaining) - owed);
   return payments.sort(compareDueDates).map(scheduled => {
     const settled = Math.min(credit, scheduled.remaining);
@@ -63,11 +74,11 @@ export function listScheduledPayments(reader: HomeReader, project: Project): Sch
     .sort(compareDueDates);
 }
 
-/** Lists the unpaid payments of every open project, by due date. */
+/** Lists the unpaid payments by due date. A final payment often falls due after completion. */
 export function listUpcomingPayments(reader: HomeReader): ScheduledPayment[] {
   return reader
     .listRows('project')
-    .filter(isProjectOpen)
+    .filter(project => project.status !== 'archived')
     .flatMap(project => listScheduledPayments(reader, project))
     .filter(({ remaining }) => remaining > 0)
     .sort(compareDueDates);

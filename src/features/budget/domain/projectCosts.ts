@@ -12,7 +12,7 @@ interface CostAmounts {
   spent: Milliunits;
   /** What remains on priced or ordered items and on labor. */
   stillToPay: Milliunits;
-  /** What remains on the estimates of the other items. */
+  /** What remains on the estimates of the other items. Zero once the project is completed. */
   notOrdered: Milliunits;
 }
 
@@ -37,6 +37,7 @@ export function getCategoryCosts(costs: ProjectCosts, category: CostCategory): C
 }
 
 function listCategoryCosts(reader: HomeReader, projectId: string): CategoryCosts[] {
+  const isCompleted = Boolean(reader.getRow('project', projectId)?.completedAt);
   const costsByCategory = new Map<CostCategory, CategoryCosts>();
   const addAmount = (category: CostCategory, name: keyof CostAmounts, amount: number): void => {
     if (amount === 0) return;
@@ -51,7 +52,8 @@ function listCategoryCosts(reader: HomeReader, projectId: string): CategoryCosts
   for (const item of reader.listRowsBy('item', 'projectId', projectId)) {
     const { remaining } = readItemBalance(reader, item);
     addAmount(item.category, 'estimate', item.estCost);
-    addAmount(item.category, isItemCommitted(item) ? 'stillToPay' : 'notOrdered', remaining);
+    if (isItemCommitted(item)) addAmount(item.category, 'stillToPay', remaining);
+    else if (!isCompleted) addAmount(item.category, 'notOrdered', remaining);
   }
   for (const entry of reader.listRowsBy('laborEntry', 'projectId', projectId)) {
     addAmount('labor', 'estimate', entry.estimate);

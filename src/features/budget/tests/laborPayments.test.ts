@@ -58,6 +58,25 @@ describe('listUpcomingPayments', () => {
     expect(scheduled?.remaining).toBe(expected);
   });
 
+  it.each([
+    ['completed', 1],
+    ['archived', 0],
+  ] as const)('for a project that is %s, lists %d', (status, expectedCount) => {
+    expect(listPaymentsAfter(updateRow('project', PROJECT_ID, { status }))).toHaveLength(
+      expectedCount,
+    );
+  });
+
+  it('makes nothing due again after a refund on an entry that was paid in one sum', () => {
+    const reader = createHomeReader({
+      ...ROWS,
+      laborEntry: [{ ...entry, estimate: 800_000 }],
+      expense: [1000, -200].map(amount => buildExpense(amount, { laborEntryId: entry.id })),
+    });
+
+    expect(listUpcomingPayments(reader)).toEqual([]);
+  });
+
   it('omits the payments of an entry that was paid in one sum', () => {
     const expense = buildExpense(3000, { kind: 'labor', laborEntryId: entry.id });
 

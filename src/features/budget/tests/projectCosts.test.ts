@@ -2,7 +2,7 @@ import { deleteRow } from '@/shared/domain/changes';
 
 import { buildRow } from '../../../../dev/testing/rows';
 import { computeDonutArcs } from '../domain/donut';
-import { buildExpense, buildItem, computeCostsAfter, PROJECT_ID } from './fixtures';
+import { buildExpense, buildItem, buildProject, computeCostsAfter, PROJECT_ID } from './fixtures';
 
 describe('computeProjectCosts', () => {
   it('counts a price without an expense as still to pay, not as spent', () => {
@@ -21,6 +21,14 @@ describe('computeProjectCosts', () => {
     const costs = computeCostsAfter({ item: [buildItem({ estCost: 80_000 })] });
 
     expect(costs).toMatchObject({ stillToPay: 0, notOrdered: 80_000, forecast: 80_000 });
+  });
+
+  it('leaves an item that was never ordered out of the cost of a completed project', () => {
+    const project = buildProject(0, { status: 'completed', completedAt: '2026-12-01T12:00:00Z' });
+
+    const costs = computeCostsAfter({ project: [project], item: [buildItem({ estCost: 80_000 })] });
+
+    expect(costs.forecast).toBe(0);
   });
 
   it('does not let an overpaid item reduce what another still costs', () => {

@@ -1,6 +1,7 @@
 import { listUpcomingPayments } from '@/features/budget';
 import { createOrderTimingLookup, isProjectOpen, readSchedule } from '@/features/schedule';
 import { addDays, type CalendarDate } from '@/shared/domain/calendarDate';
+import type { Capabilities } from '@/shared/domain/entities';
 import type { HomeReader } from '@/shared/domain/homeReader';
 
 /** A digest names what is late, due that day, or due within this many days after it. */
@@ -19,10 +20,18 @@ export interface Digest {
   payments: string[];
 }
 
-function listOrderDeadlines(reader: HomeReader, today: CalendarDate): Deadline[] {
+type PlanLimits = Pick<Capabilities, 'canUseBudget' | 'readOnlyProjectIds'>;
+
+const NO_LIMITS: PlanLimits = { canUseBudget: true, readOnlyProjectIds: [] };
+
+function listOrderDeadlines(
+  reader: HomeReader,
+  today: CalendarDate,
+  limits: PlanLimits,
+): Deadline[] {
   return reader
     .listRows('project')
-    .filter(isProjectOpen)
+    .filter(project => isProjectOpen(project) && !limits.readOnlyProjectIds.includes(project.id))
     .flatMap(project => {
       const getOrderTiming = createOrderTimingLookup(readSchedule(reader, project), today);
       return reader.listRowsBy('item', 'projectId', project.id).flatMap(item => {
@@ -37,11 +46,19 @@ function listNamesDueBy(deadlines: readonly Deadline[], lastDate: CalendarDate):
   return deadlines.filter(({ date }) => date <= lastDate).map(({ name }) => name);
 }
 
-/** The digests of `dayCount` days from `today`, if nothing changes. An empty day has none. */
-export function listDigests(reader: HomeReader, today: CalendarDate, dayCount: number): Digest[] {
-  const orders = listOrderDeadlines(reader, today);
-  const payments = listUpcomingPayments(reader).flatMap(({ entry, dueDate }) =>
-    dueDate ? { name: entry.name, date: dueDate } : [],
+/**
+ * The digests of `dayCount` days from `today`, if nothing changes. An empty day has none. What
+ * `limits` make read-only is left out, because it could never be marked as ordered or paid.
+ */
+export function listDigests(
+  reader: HomeReader,
+  today: CalendarDate,
+  dayCount: number,
+  limits = NO_LIMITS,
+): Digest[] {
+  const orders = listOrderDeadlines(reader, today, limits);
+  const payments = (limits.canUseBudget ? listUpcomingPayments(reader) : []).flatMap(
+    ({ entry, dueDate }) => (dueDate ? { name: entry.name, date: dueDate } : []),
   );
   return Array.from({ length: dayCount }, (_, dayIndex) => {
     const lastDate = addDays(today, dayIndex + NOTICE_DAY_COUNT);

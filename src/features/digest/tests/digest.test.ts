@@ -7,6 +7,10 @@ const project = buildRow('project', { id: 'project', startDate: '2026-10-20' });
 const phase = buildRow('phase');
 // Its order-by date is October 10.
 const sink = buildRow('item', { name: 'Sink', phaseId: phase.id, leadTimeDays: 7 });
+const PAYMENT_ROWS = {
+  laborEntry: [buildRow('laborEntry', { id: 'laborEntry', name: 'Tiling' })],
+  laborPayment: [buildRow('laborPayment', { amount: 1000, dueDate: '2026-10-11' })],
+};
 
 function listDigestsFrom(today: string, dayCount: number, rows: EntityRows): Digest[] {
   const reader = createHomeReader({ project: [project], phase: [phase], ...rows });
@@ -41,11 +45,22 @@ describe('listDigests', () => {
   });
 
   it('names a labor payment that is due', () => {
-    const [digest] = listDigestsFrom('2026-10-10', 1, {
-      laborEntry: [buildRow('laborEntry', { id: 'laborEntry', name: 'Tiling' })],
-      laborPayment: [buildRow('laborPayment', { amount: 1000, dueDate: '2026-10-11' })],
-    });
+    const [digest] = listDigestsFrom('2026-10-10', 1, PAYMENT_ROWS);
 
     expect(digest?.payments).toEqual(['Tiling']);
+  });
+
+  it('omits the orders of a read-only project', () => {
+    const reader = createHomeReader({ project: [project], phase: [phase], item: [sink] });
+    const limits = { canUseBudget: false, readOnlyProjectIds: [project.id] };
+
+    expect(listDigests(reader, '2026-10-10', 1, limits)).toEqual([]);
+  });
+
+  it('omits the payments of a read-only budget', () => {
+    const reader = createHomeReader({ project: [project], ...PAYMENT_ROWS });
+    const limits = { canUseBudget: false, readOnlyProjectIds: [] };
+
+    expect(listDigests(reader, '2026-10-10', 1, limits)).toEqual([]);
   });
 });
