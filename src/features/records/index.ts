@@ -6,6 +6,7 @@ export { buildProjectEntries } from './application/buildProjectEntries';
 export { CompletionBanner } from './components/completion/CompletionBanner';
 export { getEntryAppearance } from './components/entryAppearance';
 export { getEntryTitle, splitIntoSections } from './domain/entries';
+export { getItemPrice } from './domain/recordSources';
 export { groupEntriesByRoom } from './domain/roomGroups';
 export { useCompletionActions } from './hooks/useCompletionActions';
 export { default as recordsStrings } from './locales/en.json';

@@ -5,7 +5,7 @@ export { AroundTheHouseSection } from './components/AroundTheHouseSection';
 export { ReminderBanners } from './components/ReminderBanners';
 export { ReminderNotifications } from './components/ReminderNotifications';
 export { getDueDate, sortNewestFirst } from './domain/dueDates';
-export { isRecordEntry, listOwnedProducts, type OwnedProduct } from './domain/ownedProducts';
+export { listOwnedProducts, type OwnedProduct } from './domain/ownedProducts';
 export { default as remindersStrings } from './locales/en.json';
 
 export const remindersRoutes = {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices, type LocalFile } from '@/shared/ports';
-import { getUserDirectory, useSessionUser } from '@/shared/sync';
+import { getUserCacheDirectory, useSessionUser } from '@/shared/sync';
 import { showToast } from '@/shared/ui';
 
 interface ExportOutput {
-  /** Erased with the user's other files. */
+  /** Erased on sign-out. */
   outputDirectory: string;
   /** `file.path` is relative to `outputDirectory`. Shows a failure in a toast, and never rejects. */
   shareText: (file: LocalFile, buildText: () => string) => Promise<void>;
@@ -15,7 +15,7 @@ interface ExportOutput {
 export function useExportOutput(): ExportOutput {
   const { t } = useTranslation('export');
   const { localFiles, share, crashReports } = useServices();
-  const outputDirectory = `${getUserDirectory(useSessionUser().id)}/export`;
+  const outputDirectory = `${getUserCacheDirectory(useSessionUser().id)}/export`;
 
   const reportFailure = (error: unknown): void => {
     crashReports.recordError(error as Error);

@@ -29,6 +29,20 @@ it('leaves prices out of the report by default', async () => {
   expect(await waitForSharedText(app)).not.toContain('$412');
 });
 
+it('puts prices in the report after they are switched on', async () => {
+  const item = buildRow('item', { status: 'installed' });
+  const expense = buildRow('expense', { itemId: item.id, amount: 412_000 });
+  const project = buildRow('project', { id: item.projectId, status: 'planning' });
+  const app = await renderWithHome(<ExportScreen />, {
+    rows: { project: [project], item: [item], expense: [expense] },
+  });
+
+  fireEvent(screen.getByLabelText('Include prices'), 'valueChange', true);
+  await pressButton('Share report');
+
+  expect(await waitForSharedText(app)).toContain('$412');
+});
+
 it('exports a read-only home', async () => {
   const app = await renderWithHome(<ExportButton />, {
     capabilities: { canEdit: false },

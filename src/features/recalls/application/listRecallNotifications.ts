@@ -4,7 +4,7 @@ import { buildAppLink } from '@/features/notifications';
 import type { HomeReader } from '@/shared/domain/homeReader';
 import type { LocalNotification } from '@/shared/ports';
 
-import { getProductKey, isRecordEntry, listRecalledProducts } from '../domain/products';
+import { getProductKey, getProductPath, listRecalledProducts } from '../domain/products';
 import { listOpenRecallNumbers } from '../domain/recallState';
 
 /** One notification per product and recall. Its id stays the same when an item becomes an entry. */
@@ -12,13 +12,12 @@ export function listRecallNotifications(
   reader: HomeReader,
   t: TFunction<'recalls'>,
 ): LocalNotification[] {
-  return listRecalledProducts(reader).flatMap(product => {
-    const path = `${isRecordEntry(product) ? 'records' : 'items'}/${product.id}`;
-    return listOpenRecallNumbers(product).map(recallNumber => ({
+  return listRecalledProducts(reader).flatMap(product =>
+    listOpenRecallNumbers(product).map(recallNumber => ({
       id: `recall.${getProductKey(product)}.${recallNumber}`,
       title: t('banner.possible.title', { name: product.name }),
       body: t('banner.possible.message'),
-      link: buildAppLink(path, product.homeId),
-    }));
-  });
+      link: buildAppLink(getProductPath(product), product.homeId),
+    })),
+  );
 }

@@ -13,6 +13,11 @@ export function getProductKey(product: Product): string {
   return (isRecordEntry(product) && product.sourceId) || product.id;
 }
 
+/** The path of the product's screen in an app link. */
+export function getProductPath(product: Product): string {
+  return `${isRecordEntry(product) ? 'records' : 'items'}/${product.id}`;
+}
+
 function isSameModel(first: Product, second: Product): boolean {
   return first.brand === second.brand && first.modelNumber === second.modelNumber;
 }

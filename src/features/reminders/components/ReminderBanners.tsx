@@ -4,9 +4,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenProduct } from '@/features/recalls';
 import { Banner } from '@/shared/ui';
 
-import { useOpenProduct } from '../hooks/useOpenProduct';
 import { useReminders } from '../hooks/useReminders';
 import { useReminderText } from '../hooks/useReminderText';
 import { useWarrantyNotice } from '../hooks/useWarrantyNotice';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,7 +30,8 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
       trailingControl={
         canEdit && (
           <IconButton
-            icon={CircleCheck}
+            isFilled
+            icon={Check}
             color="primary"
             label={t('markNamedDone', { title: reminder.title })}
             onPress={() => completeReminder(reminder)}

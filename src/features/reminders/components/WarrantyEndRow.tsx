@@ -2,11 +2,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenProduct } from '@/features/recalls';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 import { Badge, ListRow } from '@/shared/ui';
 
 import type { Warranty } from '../domain/warranties';
-import { useOpenProduct } from '../hooks/useOpenProduct';
 
 export function WarrantyEndRow({ warranty }: { warranty: Warranty }): ReactNode {
   const { t } = useTranslation('reminders', { keyPrefix: 'warranty' });

@@ -3,10 +3,6 @@ import type { HomeReader } from '@/shared/domain/homeReader';
 
 export type OwnedProduct = RecordEntry | Item;
 
-export function isRecordEntry(product: OwnedProduct): product is RecordEntry {
-  return 'kind' in product;
-}
-
 /** A reader returns the same array until its rows change, so an edit rescans only its own list. */
 function memoizeByList<Row, Value>(
   compute: (rows: readonly Row[]) => Value,

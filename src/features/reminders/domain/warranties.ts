@@ -1,3 +1,4 @@
+import { getProductKey } from '@/features/recalls';
 import { addDays, countDaysBetween, type CalendarDate } from '@/shared/domain/calendarDate';
 
 import type { OwnedProduct } from './ownedProducts';
@@ -13,7 +14,7 @@ export interface Warranty {
 }
 
 export interface WarrantyNotice {
-  /** Changes with the end date, so an extended warranty is announced again. */
+  /** Changes when the warranty is extended, but not when its item becomes a Records entry. */
   id: string;
   date: CalendarDate;
   warranty: Warranty;
@@ -42,7 +43,7 @@ export function isEndingSoon(warranty: Warranty): boolean {
 export function listWarrantyNotices(warranty: Warranty): WarrantyNotice[] {
   return NOTICE_DAY_COUNTS.map(dayCount => {
     const date = addDays(warranty.endDate, -dayCount);
-    return { id: `warranty:${warranty.product.id}:${date}`, date, warranty };
+    return { id: `warranty:${getProductKey(warranty.product)}:${date}`, date, warranty };
   });
 }
 

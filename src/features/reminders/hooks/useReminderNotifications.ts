@@ -7,12 +7,12 @@ import {
   useScheduledNotifications,
   type NotificationSource,
 } from '@/features/notifications';
+import { getProductPath } from '@/features/recalls';
 import { countDaysBetween } from '@/shared/domain/calendarDate';
 import { MAX_SCHEDULED_NOTIFICATIONS, useToday } from '@/shared/ports';
 import { useRows, type HomeDetails } from '@/shared/sync';
 
 import { getDueDate, listNotificationDates } from '../domain/dueDates';
-import { isRecordEntry } from '../domain/ownedProducts';
 import { listWarrantyNotices } from '../domain/warranties';
 import { useActiveWarranties } from './useOwnedProducts';
 
@@ -49,10 +49,7 @@ function useWarrantyNotifications({ id: homeId }: HomeDetails): NotificationSour
           id,
           title: t('notice', { name: product.name, count: countDaysBetween(date, endDate) }),
           body: t('advice'),
-          link: buildAppLink(
-            `${isRecordEntry(product) ? 'records' : 'items'}/${product.id}`,
-            homeId,
-          ),
+          link: buildAppLink(getProductPath(product), homeId),
           triggerAt: getMorningTime(date),
         })),
     [homeId, t, today, warranties],

@@ -1,7 +1,8 @@
+import { isRecordEntry } from '@/features/recalls';
 import type { EntityRows } from '@/shared/domain/entities';
 
 import { buildRow, createHomeReader } from '../../../../dev/testing/rows';
-import { isRecordEntry, listOwnedProducts } from '../domain/ownedProducts';
+import { listOwnedProducts } from '../domain/ownedProducts';
 import { listSuggestions } from '../domain/suggestions';
 import { findCurrentNotice, listActiveWarranties, type Warranty } from '../domain/warranties';
 

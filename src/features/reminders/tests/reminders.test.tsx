@@ -2,11 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
 import { NotificationEffects } from '@/features/notifications';
-import type { Capabilities, EntityRows } from '@/shared/domain/entities';
+import type { EntityRows } from '@/shared/domain/entities';
 
 import { createFakeServices } from '../../../../dev/fakeServices';
-import { buildRow, renderWithHome, TEST_HOME_ID } from '../../../../dev/testing';
-import type { RenderedApp } from '../../../../dev/testing/render';
+import type { InMemoryApi } from '../../../../dev/inMemoryApi';
+import { buildRow, createTestApi, renderWithHome, TEST_HOME_ID } from '../../../../dev/testing';
+import type { RenderedApp, RenderOptions } from '../../../../dev/testing/render';
+import { addSecondHome, SECOND_HOME_ID } from '../../../../dev/testing/secondHome';
 import { ReminderBanners } from '../components/ReminderBanners';
 import { ReminderNotifications } from '../components/ReminderNotifications';
 import { RemindersScreen } from '../screens/RemindersScreen';
@@ -17,11 +19,11 @@ const fan = buildRow('recordEntry', { name: 'Exhaust fan', warrantyUntil: '2027-
 function renderOnJanuary11(
   element: ReactNode,
   rows: EntityRows,
-  capabilities?: Partial<Capabilities>,
+  options: RenderOptions = {},
 ): Promise<RenderedApp> {
   const services = createFakeServices();
   services.clock.setTime(new Date(2027, 0, 11, 12).getTime());
-  return renderWithHome(element, { rows, services, capabilities });
+  return renderWithHome(element, { rows, services, ...options });
 }
 
 async function pressButton(name: string | RegExp): Promise<void> {
@@ -63,7 +65,11 @@ describe('RemindersScreen', () => {
   });
 
   it('offers no edits in a read-only home', async () => {
-    await renderOnJanuary11(<RemindersScreen />, { reminder: [reminder] }, { canEdit: false });
+    await renderOnJanuary11(
+      <RemindersScreen />,
+      { reminder: [reminder] },
+      { capabilities: { canEdit: false } },
+    );
 
     await screen.findByText('Change the filter');
     expect(screen.queryByRole('button', { name: /as done|New reminder|gutters/ })).toBeNull();
@@ -91,13 +97,14 @@ describe('ReminderBanners', () => {
 });
 
 describe('ReminderNotifications', () => {
-  async function listScheduled(rows: EntityRows): Promise<unknown[]> {
+  async function listScheduled(rows: EntityRows, api?: InMemoryApi): Promise<unknown[]> {
     const { device } = await renderOnJanuary11(
       <>
         <NotificationEffects />
         <ReminderNotifications />
       </>,
       rows,
+      { api },
     );
     const { notifications } = device.services;
     await waitFor(() => expect(notifications.listScheduled()).not.toEqual([]), { timeout: 5000 });
@@ -119,5 +126,17 @@ describe('ReminderNotifications', () => {
         triggerAt: new Date(2027, 0, 24, 8).getTime(),
       },
     ]);
+  });
+
+  it('schedules a reminder of a home that is not the active one', async () => {
+    const api = createTestApi();
+    addSecondHome(api, { reminder: [reminder] });
+
+    const [notification] = await listScheduled({}, api);
+
+    expect(notification).toMatchObject({
+      body: 'Due today at Cabin.',
+      link: `newel://reminders/${reminder.id}?homeId=${SECOND_HOME_ID}`,
+    });
   });
 });

@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { HomeReader } from '@/shared/domain/homeReader';
 import { useHomeReader } from '@/shared/sync';
 import type { Choice } from '@/shared/ui';
 
@@ -28,18 +26,9 @@ interface Search {
   getGroupTitle: (result: SearchResult) => string;
 }
 
-/** Keeps the last reader while another screen is on top, so that edits there rebuild no index. */
-function useFocusedReader(): HomeReader {
-  const isFocused = useIsFocused();
-  const currentReader = useHomeReader();
-  const [reader, setReader] = useState(currentReader);
-  if (isFocused && reader !== currentReader) setReader(currentReader);
-  return reader;
-}
-
 export function useSearch(): Search {
   const { t } = useTranslation(['search', 'files']);
-  const reader = useFocusedReader();
+  const reader = useHomeReader();
   const [query, setQuery] = useState('');
   const [chosenFilter, setFilter] = useState<SearchFilter>('all');
 

@@ -62,3 +62,11 @@ it('shows an edit that was made on the screen of a result', async () => {
 
   expect(await screen.findByText('Oak item, sanded')).toBeOnTheScreen();
 });
+
+it('shows the line of a note that matched', async () => {
+  const body = 'Site visit\n\nThe gas shutoff is behind the range.';
+
+  await searchFor('shutoff', { note: [{ ...note, body }] });
+
+  expect(await screen.findByText(/^The gas shutoff is behind the range\./)).toBeOnTheScreen();
+});

@@ -1,9 +1,6 @@
-import {
-  isRecordEntry,
-  listOwnedProducts,
-  sortNewestFirst,
-  type OwnedProduct,
-} from '@/features/reminders';
+import { isRecordEntry } from '@/features/recalls';
+import { getItemPrice } from '@/features/records';
+import { listOwnedProducts, sortNewestFirst, type OwnedProduct } from '@/features/reminders';
 import { toCalendarDate, type CalendarDate } from '@/shared/domain/calendarDate';
 import { sumBy } from '@/shared/domain/decimal';
 import type { Professional, RecordEntry, Room } from '@/shared/domain/entities';
@@ -49,7 +46,7 @@ function toReportProduct(reader: HomeReader, row: OwnedProduct): ReportProduct {
   if (isRecordEntry(row)) return row;
   const [firstRoomId, ...otherRoomIds] = reader.getRow('project', row.projectId)?.roomIds ?? [];
   const roomId = row.roomId ?? (otherRoomIds.length === 0 ? firstRoomId : undefined) ?? null;
-  return { ...row, roomId, date: row.orderDate, price: row.actualCost };
+  return { ...row, roomId, date: row.orderDate, price: getItemPrice(reader, row) };
 }
 
 /** Lists the rooms that have a product, then the products without a room. */
