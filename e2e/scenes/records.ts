@@ -94,6 +94,14 @@ export const scenes: Scene[] = [
     open: ({ page }) => openCompletion(page),
   },
   {
+    name: 'complete-professionals',
+    prepare: finishKitchenPhases,
+    async open({ page }) {
+      await openCompletion(page);
+      await page.getByRole('button', { name: 'Add a professional' }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'completed',
     prepare: finishKitchenPhases,
     async open({ page }) {
