@@ -23,6 +23,8 @@ function bundleJavaScript(platform: string, outputPath: string): void {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
+    // Metro's cache does not notice a change to babel.config.js.
+    '--reset-cache',
     // hermesc optimizes the code itself, and its source map is more exact without minification.
     '--minify=false',
     `--bundle-output=${outputPath}`,
