@@ -35,6 +35,9 @@ export function createFakeNotifications(clock: Clock = Date): FakeNotifications 
         shown = [...shown, notification];
       }
     },
+    async dismissShown() {
+      shown = [];
+    },
     async replaceScheduled(notifications) {
       scheduled = selectSchedulable(notifications, clock.now());
     },

@@ -82,6 +82,7 @@ export function createNativeNotifications(
         await notifee.displayNotification(toNotifeeNotification(notification));
       }
     },
+    dismissShown: () => notifee.cancelDisplayedNotifications(),
     replaceScheduled(notifications) {
       // Replacements run one at a time, or an older one could add entries after a newer one.
       const startReplacement = (): Promise<void> => writeSchedule(notifications);

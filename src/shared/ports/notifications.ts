@@ -24,6 +24,8 @@ export interface LocalNotifications {
   requestPermission(): Promise<NotificationPermission>;
   /** Does nothing without permission. */
   show(notification: LocalNotification): Promise<void>;
+  /** Removes the app's delivered notifications from the system's list. */
+  dismissShown(): Promise<void>;
   /**
    * Replaces every pending notification. Past entries are dropped, and only the
    * earliest `MAX_SCHEDULED_NOTIFICATIONS` are kept.

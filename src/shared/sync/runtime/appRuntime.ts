@@ -90,6 +90,7 @@ export class AppRuntime {
           await userRuntime.eraseDeviceData();
         }
         await this.services.notifications.replaceScheduled([]);
+        await this.services.notifications.dismissShown();
       } finally {
         this.state.setState({ userRuntime: null });
         await this.session.clear();

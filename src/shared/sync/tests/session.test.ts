@@ -119,6 +119,19 @@ describe('sign-out', () => {
     expect(await device.services.localFiles.exists(path)).toBe(false);
   });
 
+  it('dismisses delivered notifications', async () => {
+    const device = await startTestDevice();
+    await device.services.notifications.show({
+      id: 'alert',
+      title: 'Kitchen',
+      body: 'Over budget',
+    });
+
+    await device.runtime.signOut();
+
+    expect(device.services.notifications.listShown()).toEqual([]);
+  });
+
   it('keeps pending edits for the next sign-in', async () => {
     const device = await startTestDevice();
     await commitOffline(device, [creation]);
