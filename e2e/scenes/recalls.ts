@@ -37,7 +37,8 @@ export const scenes: Scene[] = [
         updateRow('item', getId('item.dishwasher'), { brand: 'Bosch', modelNumber: 'SHE53T55UC' }),
       ]),
     async open({ page }) {
-      await page.getByRole('button', { name: /^Dishwasher may be recalled/ }).click();
+      await page.getByRole('button', { name: /^2 products match a recall/ }).click();
+      await page.getByRole('button', { name: /^Dishwasher Possible recall/ }).click();
       await page.getByRole('link', { name: 'Read the notice' }).waitFor();
     },
   },

@@ -62,6 +62,7 @@ export function usePriceForm(item: Item): PriceForm {
     if (isPaidInFull) return t('price.correctsPayment');
     const unpaid = Math.max(0, price - paid);
     const amount = Math.min(unpaid, { full: unpaid, deposit: deposit ?? 0, later: 0 }[payment]);
+    if (amount === 0) return t('price.leavesToPay', { remaining: format.money(unpaid) });
     return t('price.consequence', {
       spent: format.money(amount),
       remaining: format.money(unpaid - amount),

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { RowSyncMarker } from '@/features/sync-status';
 import type { Reminder } from '@/shared/domain/entities';
@@ -29,13 +30,15 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
       trailing={<RowSyncMarker rowId={reminder.id} />}
       trailingControl={
         canEdit && (
-          <IconButton
-            isFilled
-            icon={Check}
-            color="primary"
-            label={t('markNamedDone', { title: reminder.title })}
-            onPress={() => completeReminder(reminder)}
-          />
+          <View className="px-1.5">
+            <IconButton
+              isFilled
+              icon={Check}
+              color="primary"
+              label={t('markNamedDone', { title: reminder.title })}
+              onPress={() => completeReminder(reminder)}
+            />
+          </View>
         )
       }
       onPress={() => navigation.navigate('ReminderDetail', { reminderId: reminder.id })}
