@@ -6,6 +6,17 @@ export function parseDecimal(text: string): number | null {
   return DECIMAL_PATTERN.test(trimmed) ? Number(trimmed.replace(',', '.')) : null;
 }
 
+const GROUPED_PATTERNS = {
+  '.': /^\d+(,\d{3})+(\.\d*)?$/,
+  ',': /^\d+(\.\d{3})+(,\d*)?$/,
+};
+
+/** Turns "8,200.50" into "8200.50". Returns `text` unchanged unless its groups have three digits. */
+export function removeGroupSeparators(text: string, decimalSeparator: '.' | ','): string {
+  const groupSeparator = decimalSeparator === '.' ? ',' : '.';
+  return GROUPED_PATTERNS[decimalSeparator].test(text) ? text.split(groupSeparator).join('') : text;
+}
+
 export function roundTo(value: number, decimalCount: number): number {
   const scale = 10 ** decimalCount;
   return Math.round(value * scale) / scale;

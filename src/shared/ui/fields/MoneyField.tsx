@@ -10,13 +10,16 @@ import { useFormatters } from '@/shared/i18n/useFormatters';
 
 import { NumberField, type NumberFieldProps } from './NumberField';
 
+const DIGIT_GROUP_SIZE = 3;
+
 /** A field for an amount in the home's currency. `value` is in milliunits. */
 export function MoneyField({
   value,
   onChange,
   ...fieldProps
-}: Omit<NumberFieldProps, 'decimalCount'>): ReactNode {
+}: Omit<NumberFieldProps, 'decimalCount' | 'canGroupDigits'>): ReactNode {
   const { currency } = useFormatters();
+  const decimalCount = getCurrencyDecimals(currency);
   const changeAmount = (amount: number | null): void => {
     if (amount === null) onChange(null);
     else if (amount <= MAX_AMOUNT) onChange(toMilliunits(amount));
@@ -25,7 +28,8 @@ export function MoneyField({
     <NumberField
       value={value === null ? null : fromMilliunits(value)}
       onChange={changeAmount}
-      decimalCount={getCurrencyDecimals(currency)}
+      decimalCount={decimalCount}
+      canGroupDigits={decimalCount < DIGIT_GROUP_SIZE}
       suffix={currency}
       {...fieldProps}
     />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { parseDecimal, roundTo } from '@/shared/domain/decimal';
+import { parseDecimal, removeGroupSeparators, roundTo } from '@/shared/domain/decimal';
 import { useFormatters } from '@/shared/i18n/useFormatters';
 
 import type { FieldProps } from './FieldFrame';
@@ -9,6 +9,8 @@ import { TextField, type TextFieldProps } from './TextField';
 export interface NumberFieldProps
   extends FieldProps<number | null>, Omit<TextFieldProps, 'value' | 'onChange'> {
   decimalCount?: number;
+  /** Reads the locale's group separator before three digits as one: "8,200" is 8200 in en-US. */
+  canGroupDigits?: boolean;
 }
 
 /** A field for a number ≥ 0. It ignores any keystroke or paste that would not leave one. */
@@ -16,6 +18,7 @@ export function NumberField({
   value,
   onChange,
   decimalCount = 2,
+  canGroupDigits = false,
   ...fieldProps
 }: NumberFieldProps): ReactNode {
   const { decimalSeparator } = useFormatters();
@@ -26,7 +29,10 @@ export function NumberField({
   const text = parseDecimal(typedText) === shownValue ? typedText : valueText;
   const pattern = decimalCount > 0 ? new RegExp(`^\\d*([.,]\\d{0,${decimalCount}})?$`) : /^\d*$/;
 
-  const changeText = (nextText: string): void => {
+  const changeText = (inputText: string): void => {
+    const nextText = canGroupDigits
+      ? removeGroupSeparators(inputText, decimalSeparator)
+      : inputText;
     if (!pattern.test(nextText)) return;
     setTypedText(nextText);
     onChange(parseDecimal(nextText));

@@ -53,6 +53,18 @@ describe('MoneyField', () => {
     expect(onChange).toHaveBeenCalledWith(99_900);
   });
 
+  it.each([
+    ['USD', '8,200', 8_200_000],
+    ['USD', '1,299.50', 1_299_500],
+    ['JPY', '1,500,000', 1_500_000_000],
+    ['KWD', '8,200', 8_200],
+  ])('reads %s %s as %d milliunits', (currency, text, expected) => {
+    const onChange = jest.fn();
+    renderField(<MoneyField label="Price" value={null} onChange={onChange} />, { currency });
+    fireEvent.changeText(screen.getByLabelText('Price'), text);
+    expect(onChange).toHaveBeenCalledWith(expected);
+  });
+
   it('ignores decimals in a currency that has none', () => {
     const onChange = jest.fn();
     renderField(<MoneyField label="Price" value={null} onChange={onChange} />, { currency: 'JPY' });
