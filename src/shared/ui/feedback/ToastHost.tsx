@@ -7,10 +7,12 @@ import { useKeyboardHeight } from '../layout/useKeyboardHeight';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { hideToast, useToastStore, type Toast } from './toastStore';
+import { useMaxToastClearance } from './useToastClearance';
 
 const MESSAGE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 7000;
-const TAB_BAR_CLEARANCE = 84;
+const TAB_BAR_CLEARANCE = 72;
+const TOAST_MARGIN = 12;
 
 export function ToastView({ toast: { message, isError, action } }: { toast: Toast }): ReactNode {
   return (
@@ -40,10 +42,12 @@ export function ToastView({ toast: { message, isError, action } }: { toast: Toas
   );
 }
 
-/** Shows the current toast above the keyboard, tab bar or footer, and hides it after a delay. */
+/** Shows the current toast above the keyboard and bottom controls, and hides it after a delay. */
 export function ToastHost(): ReactNode {
   const toast = useToastStore(state => state.toast);
-  const bottom = useSafeAreaInsets().bottom + useKeyboardHeight() + TAB_BAR_CLEARANCE;
+  const minimumClearance = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
+  const clearance = Math.max(minimumClearance, useMaxToastClearance());
+  const bottom = useKeyboardHeight() + clearance + TOAST_MARGIN;
 
   useEffect(() => {
     if (!toast) return undefined;

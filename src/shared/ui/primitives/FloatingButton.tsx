@@ -1,12 +1,17 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useToastClearance } from '../feedback/useToastClearance';
 import { useBottomInset } from '../layout/useBottomInset';
 import { Icon } from './Icon';
 
 /** The bottom padding that lets a list's last row scroll clear of a `FloatingButton`. */
 export const FLOATING_BUTTON_CLEARANCE = 96;
+
+const BUTTON_MARGIN = 16;
+const BUTTON_SIZE = 56;
 
 interface FloatingButtonProps {
   label: string;
@@ -14,9 +19,11 @@ interface FloatingButtonProps {
 }
 
 export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactNode {
-  const bottomInset = useBottomInset();
+  const bottom = useBottomInset() + BUTTON_MARGIN;
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  useToastClearance(tabBarHeight + bottom + BUTTON_SIZE);
   return (
-    <View className="absolute right-gutter" style={{ bottom: bottomInset + 16 }}>
+    <View className="absolute right-gutter" style={{ bottom }}>
       <Pressable
         role="button"
         aria-label={label}
