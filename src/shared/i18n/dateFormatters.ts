@@ -56,7 +56,9 @@ export function createDateFormatters(
       if (start === end) return startText;
       if (!isSameMonth(start, end) || !isSameYear(start, today)) return `${startText} – ${endText}`;
       const isDayFirst = startText.startsWith(formatDay(start));
-      return isDayFirst ? `${formatDay(start)} – ${endText}` : `${startText} – ${formatDay(end)}`;
+      // The first word keeps the ordinal dot of "4. Jan.", which `formatDay` may omit.
+      const [startDayText] = startText.split(/\s/);
+      return isDayFirst ? `${startDayText} – ${endText}` : `${startText} – ${formatDay(end)}`;
     },
     relativeDay: date => {
       const dayCount = countDaysBetween(today, date);

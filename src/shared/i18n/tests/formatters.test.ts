@@ -21,6 +21,11 @@ describe('date formatters', () => {
     expect(british.dateRange('2027-01-04', '2027-01-08')).toBe('4 – 8 Jan');
   });
 
+  it('keeps the ordinal dot of both days in German', () => {
+    const german = createDateFormatters('de-DE', TODAY, t);
+    expect(german.dateRange('2027-01-04', '2027-01-08')).toBe('4. – 8. Jan.');
+  });
+
   it.each([
     ['2027-01-12', 'tomorrow'],
     ['2027-01-14', 'Thu'],
