@@ -17,6 +17,7 @@ interface PhasePanelProps {
   preview: Schedule | null;
   note: string | undefined;
   onChangeDuration: (durationDays: number) => void;
+  onFinished: () => void;
 }
 
 /** The selected phase's controls. During a drag it states the effect of releasing. */
@@ -26,9 +27,10 @@ export function PhasePanel({
   preview,
   note,
   onChangeDuration,
+  onFinished,
 }: PhasePanelProps): ReactNode {
   const { t } = useTranslation(['schedule', 'common']);
-  const actions = usePhaseActions(editor, phase);
+  const actions = usePhaseActions(editor, phase, onFinished);
   const { name } = phase;
   const { durationDays } = (preview && findPhase(preview, phase.id)) ?? phase;
 
@@ -36,12 +38,12 @@ export function PhasePanel({
     pending: {
       label: t('panel.start'),
       accessibilityLabel: t('panel.startNamed', { name }),
-      onPress: () => actions.setStatus('in_progress'),
+      onPress: () => actions.requestStatus('in_progress'),
     },
     in_progress: {
       label: t('panel.finish'),
       accessibilityLabel: t('panel.finishNamed', { name }),
-      onPress: actions.requestFinish,
+      onPress: () => actions.requestStatus('done'),
     },
     done: {
       label: t('panel.reopen'),

@@ -29,11 +29,13 @@ export function ScheduleTab({ projectId, header, annotatePhases }: ScheduleTabPr
   const shownSchedule = preview ?? editor.schedule;
   const annotations = annotatePhases?.(shownSchedule);
   const [firstPhase] = editor.schedule.phases;
+  const isFinished = editor.schedule.phases.every(phase => phase.status === 'done');
   const addButton = selection && { label: t('add.title'), icon: Plus, onPress: addSheet.open };
 
   return (
     <>
-      <ScrollBody>
+      {/* The key scrolls to the top once every phase is done, where `header` offers the next step. */}
+      <ScrollBody key={isFinished ? 'finished' : 'unfinished'}>
         {header}
         {firstPhase ? (
           <>
@@ -63,6 +65,7 @@ export function ScheduleTab({ projectId, header, annotatePhases }: ScheduleTabPr
           preview={preview}
           note={annotations?.get(selection.phase.id)?.note}
           onChangeDuration={selection.saveDuration}
+          onFinished={() => selection.selectPhase(null)}
         />
       )}
       {addSheet.isOpen && <AddPhaseSheet editor={editor} onClose={addSheet.close} />}

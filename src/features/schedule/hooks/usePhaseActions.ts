@@ -11,23 +11,27 @@ import {
   buildPhaseStatusChanges,
   type ItemDestination,
 } from '../application/buildPhaseChanges';
-import { getCorrectedDuration } from '../domain/phaseStatus';
+import {
+  computeDateCorrection,
+  type DateCorrection,
+  type MilestoneStatus,
+} from '../domain/phaseStatus';
 import type { DatedPhase, Schedule } from '../domain/schedule';
 import { insertPhase, removePhase } from '../domain/scheduleEdits';
 import type { ScheduleEditor } from './useScheduleEditor';
 
-export type PhaseSheet = 'menu' | 'start' | 'duration' | 'rename' | 'reorder' | 'finish' | 'delete';
+export type PhaseSheet =
+  'menu' | 'start' | 'duration' | 'rename' | 'reorder' | 'delete' | MilestoneStatus;
 
 export interface PhaseActions {
   readonly sheet: PhaseSheet | null;
   readonly items: readonly Item[];
-  /** The duration that would end the phase today, when that differs from the plan. */
-  readonly correctedDurationDays: number | null;
+  getDateCorrection(status: MilestoneStatus): DateCorrection | null;
   setSheet(sheet: PhaseSheet | null): void;
   /** `edited` is a schedule to store with the status, such as one with a corrected duration. */
   setStatus(status: Phase['status'], edited?: Schedule): Promise<boolean>;
-  /** Opens the `finish` sheet when the duration can be corrected, and otherwise finishes at once. */
-  requestFinish(): void;
+  /** Opens the sheet named `status` when a date can be corrected, and otherwise sets it at once. */
+  requestStatus(status: MilestoneStatus): void;
   /** Opens the `delete` sheet when the phase has items, and otherwise deletes at once. */
   requestDeletion(): void;
   renamePhase(name: string): Promise<boolean>;
@@ -35,20 +39,29 @@ export interface PhaseActions {
   deletePhase(destination: ItemDestination): Promise<boolean>;
 }
 
-export function usePhaseActions(editor: ScheduleEditor, phase: DatedPhase): PhaseActions {
+export function usePhaseActions(
+  editor: ScheduleEditor,
+  phase: DatedPhase,
+  onFinished: () => void,
+): PhaseActions {
   const { t } = useTranslation('schedule');
   const today = useToday();
   const project = useRow('project', editor.projectId);
   const items = useRowsBy('item', 'phaseId', phase.id);
   const [sheet, setSheet] = useState<PhaseSheet | null>(null);
   const { schedule, saveEdit } = editor;
-  const correctedDurationDays = getCorrectedDuration(phase, today);
 
-  const setStatus: PhaseActions['setStatus'] = (status, edited = schedule) =>
-    saveEdit(edited, {
+  const getDateCorrection: PhaseActions['getDateCorrection'] = status =>
+    computeDateCorrection(schedule, phase, status, today);
+
+  const setStatus: PhaseActions['setStatus'] = async (status, edited = schedule) => {
+    const wasSaved = await saveEdit(edited, {
       undoMessage: t(`toast.${status}`, { name: phase.name }),
       otherChanges: project && buildPhaseStatusChanges(project, phase.id, status),
     });
+    if (wasSaved && status === 'done') onFinished();
+    return wasSaved;
+  };
 
   const deletePhase: PhaseActions['deletePhase'] = destination =>
     saveEdit(removePhase(schedule, phase.id), {
@@ -59,11 +72,11 @@ export function usePhaseActions(editor: ScheduleEditor, phase: DatedPhase): Phas
   return {
     sheet,
     items,
-    correctedDurationDays,
+    getDateCorrection,
     setSheet,
     setStatus,
     deletePhase,
-    requestFinish: () => (correctedDurationDays === null ? setStatus('done') : setSheet('finish')),
+    requestStatus: status => (getDateCorrection(status) ? setSheet(status) : setStatus(status)),
     requestDeletion: () =>
       items.length === 0 ? deletePhase({ kind: 'unassigned' }) : setSheet('delete'),
     renamePhase: name =>

@@ -10,7 +10,8 @@ import { useScheduleEditor, type ScheduleEditor } from './useScheduleEditor';
 export interface PhaseSelection {
   /** The selected phase as stored. Defaults to the first unfinished one. */
   readonly phase: DatedPhase | undefined;
-  selectPhase(phaseId: string): void;
+  /** Null returns to the default. */
+  selectPhase(phaseId: string | null): void;
   /** Shows the schedule with this duration without storing it; null ends the preview. */
   previewDuration(durationDays: number | null): void;
   saveDuration(durationDays: number): void;

@@ -70,6 +70,35 @@ it('corrects the duration of a phase that finishes early', async () => {
   });
 });
 
+it('moves the start of a phase that starts late to today', async () => {
+  const device = await renderTab();
+
+  await pressButton('Start Demolition');
+  await chooseSheetAction(/It starts today/);
+
+  expect(device.reader.getRow('project', 'project')?.startDate).toBe('2027-01-11');
+});
+
+it('starts a phase without asking when starting today would overlap the previous one', async () => {
+  const device = await renderTab(['done']);
+
+  await pressButton('Start Flooring');
+
+  await waitFor(() =>
+    expect(device.reader.getRow('phase', 'Flooring')?.status).toBe('in_progress'),
+  );
+});
+
+it('selects the next phase when the selected one is finished', async () => {
+  await renderTab(['in_progress']);
+
+  await pressButton(/^Demolition,/);
+  await pressButton('Finish Demolition');
+  await chooseSheetAction(/Keep the planned dates/);
+
+  expect(await screen.findByRole('button', { name: 'Start Flooring' })).toBeOnTheScreen();
+});
+
 it('moves the items of a deleted phase to the previous one by default', async () => {
   const device = await renderTab();
 

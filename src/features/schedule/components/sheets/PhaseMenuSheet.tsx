@@ -23,7 +23,11 @@ export function PhaseMenuSheet({ phase, actions }: PhaseMenuSheetProps): ReactNo
   const { setSheet } = actions;
   const statusAction: MenuAction =
     phase.status === 'pending'
-      ? { label: t('menu.markDone'), icon: CircleCheck, onPress: actions.requestFinish }
+      ? {
+          label: t('menu.markDone'),
+          icon: CircleCheck,
+          onPress: () => actions.requestStatus('done'),
+        }
       : {
           label: t('menu.markPending'),
           icon: RotateCcw,

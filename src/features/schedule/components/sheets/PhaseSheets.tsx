@@ -7,9 +7,9 @@ import type { DatedPhase } from '../../domain/schedule';
 import type { PhaseActions } from '../../hooks/usePhaseActions';
 import { usePositionChoices } from '../../hooks/usePositionChoices';
 import type { ScheduleEditor } from '../../hooks/useScheduleEditor';
+import { DateCorrectionSheet } from './DateCorrectionSheet';
 import { DeletePhaseSheet } from './DeletePhaseSheet';
 import { DurationSheet } from './DurationSheet';
-import { FinishPhaseSheet } from './FinishPhaseSheet';
 import { PhaseMenuSheet } from './PhaseMenuSheet';
 import { StartDateSheet } from './StartDateSheet';
 
@@ -55,14 +55,21 @@ export function PhaseSheets({ editor, phase, actions }: PhaseSheetsProps): React
           onClose={onClose}
         />
       );
-    case 'finish':
+    case 'in_progress':
+    case 'done': {
+      const status = actions.sheet;
+      const correction = actions.getDateCorrection(status);
       return (
-        <FinishPhaseSheet
-          {...sheetProps}
-          correctedDurationDays={actions.correctedDurationDays ?? phase.durationDays}
-          onFinish={edited => actions.setStatus('done', edited)}
-        />
+        correction && (
+          <DateCorrectionSheet
+            {...sheetProps}
+            status={status}
+            correction={correction}
+            onChoose={edited => actions.setStatus(status, edited)}
+          />
+        )
       );
+    }
     case 'delete':
       return (
         <DeletePhaseSheet
