@@ -2,6 +2,7 @@ export { buildRoomCreation } from './application/buildRoomCreation';
 export { ItemCalculationSection } from './components/ItemCalculationSection';
 export { RoomMultiPicker } from './components/RoomMultiPicker';
 export { RoomPickerSheet } from './components/RoomPickerSheet';
+export { UnmeasuredRoomBanner } from './components/UnmeasuredRoomBanner';
 export { calculateItemQuantity, getDefaultCalculatorInputs } from './domain/itemQuantity';
 export { computeFloorArea, UNMEASURED_ROOM } from './domain/roomAreas';
 export { useQuantityRecalculation } from './hooks/useQuantityRecalculation';

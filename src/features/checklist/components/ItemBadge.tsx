@@ -43,7 +43,11 @@ export function ItemBadge({ item, timing }: ItemBadgeProps): ReactNode {
       return (
         <Badge
           tone={signal.isDueSoon ? 'warning' : 'neutral'}
-          label={t('badge.orderBy', { day: format.relativeDay(signal.date) })}
+          label={
+            timing?.daysUntilOrderBy === 0
+              ? t('badge.orderToday')
+              : t('badge.orderBy', { day: format.relativeDay(signal.date) })
+          }
         />
       );
     case 'status':

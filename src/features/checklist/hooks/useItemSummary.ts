@@ -19,6 +19,7 @@ export function useItemSummary(item: Item): string {
       ? t('row.arrives', { day: format.relativeDay(item.deliveryEstimate) })
       : null;
   const detail = arrival ?? item.paintColor ?? (cost > 0 ? format.money(cost) : null);
-  const subject = isImpliedQuantity(item) ? t(`category.${item.category}`) : formatQuantity(item);
+  const categoryLabel = item.category === 'other' ? null : t(`category.${item.category}`);
+  const subject = isImpliedQuantity(item) ? categoryLabel : formatQuantity(item);
   return [subject, detail].filter(Boolean).join(' · ');
 }

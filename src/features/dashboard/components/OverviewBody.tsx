@@ -46,10 +46,7 @@ export function OverviewBody(): ReactNode {
         ))}
         <BudgetAlertBanners />
         {hasOpenProjects ? (
-          <>
-            <OrderNextSection />
-            <PasskeyOffer />
-          </>
+          <OrderNextSection />
         ) : (
           <NoProjectState hasPastProjects={hasPastProjects} />
         )}
@@ -59,6 +56,7 @@ export function OverviewBody(): ReactNode {
         <DueTodosSection />
         <UpcomingPaymentsSection />
         <ReminderBanners />
+        {hasOpenProjects && <PasskeyOffer />}
         <AroundTheHouseSection />
         <PastProjectsSection />
       </ScrollBody>

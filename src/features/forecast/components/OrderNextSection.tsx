@@ -22,7 +22,10 @@ export function OrderNextSection(): ReactNode {
     <Section
       title={t('orderNext.title')}
       action={{
-        label: t('common:seeAll'),
+        label:
+          entries.length > MAX_ROW_COUNT
+            ? t('orderNext.seeAllCount', { count: entries.length })
+            : t('common:seeAll'),
         accessibilityLabel: t('orderNext.seeAllLabel'),
         onPress: () => navigation.navigate('OrderNext'),
       }}

@@ -56,10 +56,12 @@ export function BudgetSummary({ project, costs }: BudgetSummaryProps): ReactNode
               ? t('summary.ofTotal', { amount: money(budgetTotal) })
               : t('summary.noBudget')}
           </Text>
-          <Badge
-            tone={exceeded ? THRESHOLD_TONES[exceeded.kind] : withinBudgetTone}
-            label={t(forecastKey, { amount: money(costs.forecast) })}
-          />
+          {costs.forecast !== 0 && (
+            <Badge
+              tone={exceeded ? THRESHOLD_TONES[exceeded.kind] : withinBudgetTone}
+              label={t(forecastKey, { amount: money(costs.forecast) })}
+            />
+          )}
           {exceeded && (
             <Text variant="label" color={THRESHOLD_TONES[exceeded.kind]} className="pt-1.5">
               {t(`summary.excess.${exceeded.kind}`, {

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { UnmeasuredRoomBanner } from '@/features/rooms';
 import type { Item } from '@/shared/domain/entities';
 import {
   FilterBar,
@@ -75,6 +76,10 @@ export function ChecklistTab({ projectId }: { projectId: string }): ReactNode {
         <FlashList
           key={filter}
           data={entries}
+          ListHeaderComponent={
+            isEditable && filter === 'all' ? <UnmeasuredRoomBanner projectId={projectId} /> : null
+          }
+          keyboardShouldPersistTaps="handled"
           renderItem={renderEntry}
           keyExtractor={entry => entry.key}
           maintainVisibleContentPosition={{ disabled: true }}
