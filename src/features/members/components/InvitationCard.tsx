@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DisplayNameRow } from '@/features/account';
 import { Button, ButtonRow, CardList, ListRow } from '@/shared/ui';
 
 import type { ReceivedInvitation } from '../domain/members';
@@ -25,6 +26,7 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
         })}
       />
       <RoleAccessList role={role} />
+      <DisplayNameRow />
       <View className="border-t border-border p-3.5">
         <ButtonRow>
           {(['decline', 'accept'] as const).map(answer => (

@@ -2,6 +2,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DisplayNameRow } from '@/features/account';
 import { useIsOnline } from '@/shared/sync';
 import {
   Button,
@@ -56,6 +57,9 @@ export function InviteForm({ projectId }: { projectId?: string }): ReactNode {
           ) : (
             <FormError message={t('invite.noProject')} />
           ))}
+        <CardList>
+          <DisplayNameRow />
+        </CardList>
         <CardList>
           <RoleAccessList role={roleField.value} />
         </CardList>
