@@ -1,5 +1,6 @@
 import { CompleteProjectScreen } from './screens/CompleteProjectScreen';
 import { RecordEntryScreen } from './screens/RecordEntryScreen';
+import { RoomProductsScreen } from './screens/RoomProductsScreen';
 import { RoomPurchasesScreen } from './screens/RoomPurchasesScreen';
 
 export { buildProjectEntries } from './application/buildProjectEntries';
@@ -15,5 +16,6 @@ export { RecordsScreen } from './screens/RecordsScreen';
 export const recordsRoutes = {
   CompleteProject: CompleteProjectScreen,
   RecordEntry: { screen: RecordEntryScreen, linking: 'records/:entryId' },
+  RoomProducts: RoomProductsScreen,
   RoomPurchases: RoomPurchasesScreen,
 };

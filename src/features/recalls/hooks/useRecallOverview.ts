@@ -20,18 +20,19 @@ const GROUP_NAMES_BY_STATE: Record<RecallState, GroupName | null> = {
 
 interface RecallOverview {
   canReceiveRecalls: boolean;
-  /** Only the groups that have products, most urgent first. */
-  groups: { name: GroupName; products: Product[] }[];
+  /** Sorted by group, most urgent first. */
+  entries: { groupName: GroupName; product: Product }[];
 }
 
 export function useRecallOverview(): RecallOverview {
   const canReceiveRecalls = useCanReceiveRecalls();
   const products = listProducts(useHomeReader());
-  const groups = GROUP_NAMES.map(name => ({
-    name,
-    products: products.filter(
-      product => GROUP_NAMES_BY_STATE[getRecallState(product, canReceiveRecalls)] === name,
-    ),
-  }));
-  return { canReceiveRecalls, groups: groups.filter(group => group.products.length > 0) };
+  const entries = GROUP_NAMES.flatMap(groupName =>
+    products
+      .filter(
+        product => GROUP_NAMES_BY_STATE[getRecallState(product, canReceiveRecalls)] === groupName,
+      )
+      .map(product => ({ groupName, product })),
+  );
+  return { canReceiveRecalls, entries };
 }

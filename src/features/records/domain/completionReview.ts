@@ -29,6 +29,8 @@ export interface CompletionSummary {
 export interface CompletionReview {
   openTaskCount: number;
   undeliveredItemCount: number;
+  /** Items that were only planned, and get no entry. */
+  omittedItemCount: number;
   /** These two lists hold the items to ask about, with or without an answer. */
   paintItems: Item[];
   warrantyItems: Item[];
@@ -72,6 +74,7 @@ export function reviewCompletion(reader: HomeReader, projectId: string): Complet
   return {
     openTaskCount: tasks.filter(task => !task.done).length,
     undeliveredItemCount: items.filter(isInTransit).length,
+    omittedItemCount: unrecordedItems.filter(item => !shouldRecordItem(reader, item)).length,
     paintItems: unrecordedItems.filter(item => item.category === 'paint'),
     warrantyItems: unrecordedItems.filter(
       item =>

@@ -60,6 +60,13 @@ it('counts open to-dos and undelivered items', () => {
   });
 });
 
+it('counts the items that get no entry', () => {
+  const item = [buildRow('item'), buildRow('item', { status: 'installed' })];
+  const reader = createHomeReader({ project: [PROJECT], item });
+
+  expect(reviewCompletion(reader, PROJECT.id).omittedItemCount).toBe(1);
+});
+
 it('asks for the warranty of a bought appliance only', () => {
   const range = buildRow('item', { category: 'appliance', status: 'installed' });
   const item = [

@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildRow, renderWithHome } from '../../../../dev/testing';
 import { CompletionBanner } from '../components/completion/CompletionBanner';
 import { PurchaseRow } from '../components/list/PurchaseRow';
+import { RoomSections } from '../components/list/RoomSections';
+import { splitIntoSections } from '../domain/entries';
 
 describe('CompletionBanner', () => {
   const project = buildRow('project', { id: 'project', status: 'active' });
@@ -38,5 +40,20 @@ describe('PurchaseRow', () => {
     await renderWithHome(<PurchaseRow entry={entry} />);
 
     expect(screen.queryByText('receipt saved')).toBeNull();
+  });
+});
+
+describe('RoomSections', () => {
+  it('renders 12 products and a link to the rest', async () => {
+    const entries = Array.from({ length: 30 }, () =>
+      buildRow('recordEntry', { kind: 'purchase', name: 'Smoke alarm', isAppliance: true }),
+    );
+
+    await renderWithHome(
+      <RoomSections roomId={null} sections={{ ...splitIntoSections(entries), purchases: [] }} />,
+    );
+
+    expect(screen.getAllByText('Smoke alarm')).toHaveLength(12);
+    expect(screen.getByText('See all 30 warranties and appliances')).toBeOnTheScreen();
   });
 });

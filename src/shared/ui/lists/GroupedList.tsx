@@ -12,6 +12,8 @@ interface GroupedListProps<Entry> {
   /** Consecutive entries with the same title share one header and one card. */
   getGroupTitle: (entry: Entry) => string;
   renderEntry: (entry: Entry) => ReactNode;
+  /** Shown after the entries, inside the gutter. */
+  footer?: ReactNode;
 }
 
 /** A virtualized list that looks like a series of `Section`s, each with a `CardList`. */
@@ -20,6 +22,7 @@ export function GroupedList<Entry>({
   getKey,
   getGroupTitle,
   renderEntry,
+  footer,
 }: GroupedListProps<Entry>): ReactNode {
   const paddingBottom = useBottomInset() + 24;
 
@@ -50,6 +53,7 @@ export function GroupedList<Entry>({
       keyboardShouldPersistTaps="handled"
       keyExtractor={getKey}
       renderItem={renderItem}
+      ListFooterComponent={footer ? <View className="gap-3 px-gutter pt-3">{footer}</View> : null}
       contentContainerStyle={{ paddingBottom }}
     />
   );

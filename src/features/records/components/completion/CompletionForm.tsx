@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +17,12 @@ import { CompletionPrompts } from './CompletionPrompts';
 
 export function CompletionForm({ project }: { project: Project }): ReactNode {
   const { t } = useTranslation('records');
+  const navigation = useNavigation();
   const completion = useProjectCompletion(project);
   const isEditable = useIsProjectEditable(project.id);
   const destination = useCanStoreRecords() ? 'cloud' : 'device';
-  const { unfinishedPhaseCount, openTaskCount, undeliveredItemCount } = completion;
+  const { unfinishedPhaseCount, openTaskCount, undeliveredItemCount, omittedItemCount } =
+    completion;
   const warnings = joinFacts([
     openTaskCount > 0 && t('complete.openTasks', { count: openTaskCount }),
     undeliveredItemCount > 0 && t('complete.undeliveredItems', { count: undeliveredItemCount }),
@@ -45,6 +49,17 @@ export function CompletionForm({ project }: { project: Project }): ReactNode {
             icon={TriangleAlert}
             title={warnings}
             message={t('complete.warningMessage')}
+          />
+        )}
+        {isEditable && omittedItemCount > 0 && (
+          <Banner
+            tone="info"
+            icon={ListChecks}
+            title={t('complete.omittedItems', { count: omittedItemCount })}
+            message={t('complete.omittedItemsMessage')}
+            onPress={() =>
+              navigation.navigate('Project', { projectId: project.id, tab: 'checklist' })
+            }
           />
         )}
         {isEditable ? (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CallButton } from '@/features/professionals';
 import { canBeRecalled, RecallCoverageNote, useCanReceiveRecalls } from '@/features/recalls';
-import { CardList, Section } from '@/shared/ui';
+import { CardList, ListRow, Section } from '@/shared/ui';
 
 import type { EntrySections } from '../../domain/entries';
 import { EntryRow } from './EntryRow';
@@ -12,6 +12,7 @@ import { PaintGrid } from './PaintGrid';
 import { ProductRow } from './ProductRow';
 import { PurchaseRow } from './PurchaseRow';
 
+const MAX_PRODUCT_COUNT = 12;
 const MAX_PURCHASE_COUNT = 5;
 
 interface RoomSectionsProps {
@@ -44,9 +45,15 @@ export function RoomSections({ roomId, sections }: RoomSectionsProps): ReactNode
       {products.length > 0 && (
         <Section title={t('section.products')} action={recallsAction}>
           <CardList>
-            {products.map(entry => (
+            {products.slice(0, MAX_PRODUCT_COUNT).map(entry => (
               <ProductRow key={entry.id} entry={entry} />
             ))}
+            {products.length > MAX_PRODUCT_COUNT && (
+              <ListRow
+                title={t('list.allProducts', { count: products.length })}
+                onPress={() => navigation.navigate('RoomProducts', { roomId })}
+              />
+            )}
           </CardList>
           {hasRecallStatus && <RecallCoverageNote />}
         </Section>
