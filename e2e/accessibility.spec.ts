@@ -13,7 +13,7 @@ async function findSeriousViolations(axe: AxeBuilder): Promise<string[]> {
 
 // Legacy mode analyzes in place. The default opens a second page to merge frames, and there are none.
 function createAxe(page: Page): AxeBuilder {
-  return new AxeBuilder({ page }).setLegacyMode();
+  return new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
 }
 
 for (const { feature, scene } of listScenes()) {
