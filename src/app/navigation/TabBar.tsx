@@ -1,5 +1,8 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
 import { useThemeColors } from '@/shared/ui';
@@ -7,11 +10,13 @@ import { useThemeColors } from '@/shared/ui';
 /** The bottom tabs. Their labels keep one size at any text setting, as the platforms' own do. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useThemeColors();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
       role="tablist"
       className="flex-row border-t border-border bg-card"
       style={{ paddingBottom: insets.bottom }}
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
     >
       {state.routes.map((route, index) => {
         const { title, tabBarIcon, tabBarBadge, tabBarAccessibilityLabel } =

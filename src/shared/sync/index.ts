@@ -12,7 +12,14 @@ export {
   useIsProjectEditable,
 } from './hooks/useHomes';
 export { PROFILE_QUERY_KEY, useProfile } from './hooks/useProfile';
-export { useHomeReader, useRow, useRows, useRowsBy, useRowSyncState } from './hooks/useRows';
+export {
+  useHomeReader,
+  useRow,
+  useRows,
+  useRowsBy,
+  useRowSyncState,
+  useUnusedIdCount,
+} from './hooks/useRows';
 export {
   useApi,
   useIsSessionExpired,

@@ -6,6 +6,7 @@ import { ChecklistTab } from '../components/list/ChecklistTab';
 import * as itemSummary from '../hooks/useItemSummary';
 import {
   CABINETS,
+  PHASE,
   PROJECT,
   PULLS,
   renderWithItems,
@@ -29,6 +30,21 @@ it('shows how late an unordered item is', async () => {
   await renderWithItems(TAB, ITEMS);
 
   expect(getRow('Cabinets')).toHaveTextContent(/28 days late/);
+});
+
+it('marks every item of a done phase installed', async () => {
+  const rows = { project: [PROJECT], phase: [{ ...PHASE, status: 'done' as const }], item: ITEMS };
+  await renderWithItems(TAB, ITEMS, { rows });
+
+  await act(async () => fireEvent.press(getRow('Mark all installed')));
+
+  expect(screen.getByRole('radio', { name: 'Installed 3' })).toBeOnTheScreen();
+});
+
+it('does not offer to install the items of an unfinished phase', async () => {
+  await renderWithItems(TAB, ITEMS);
+
+  expect(screen.queryByText('Mark all installed')).toBeNull();
 });
 
 it('shows only the items with the selected status', async () => {

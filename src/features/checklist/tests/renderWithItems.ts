@@ -9,7 +9,7 @@ import type { RenderedApp, RenderOptions } from '../../../../dev/testing/render'
 
 export const PROJECT = buildRow('project', { startDate: '2026-11-01' });
 
-const PHASE = buildRow('phase', { projectId: PROJECT.id, name: 'Installation' });
+export const PHASE = buildRow('phase', { projectId: PROJECT.id, name: 'Installation' });
 const PARENT_IDS = { projectId: PROJECT.id, phaseId: PHASE.id };
 
 export const CABINETS = buildRow('item', {

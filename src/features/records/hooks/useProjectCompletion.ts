@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import type { Project } from '@/shared/domain/entities';
 import { useServices, useToday } from '@/shared/ports';
-import { useActiveHome, useCommit, useHomeReader } from '@/shared/sync';
+import { useActiveHome, useCommit, useHomeReader, useUnusedIdCount } from '@/shared/sync';
+import { hideToast } from '@/shared/ui';
 
 import { buildProjectEntries } from '../application/buildProjectEntries';
 import { buildProjectCompletion } from '../application/buildProjectStatusChanges';
@@ -31,11 +32,15 @@ export function useProjectCompletion(project: Project): ProjectCompletion {
   const canEdit = useActiveHome()?.capabilities.canEdit ?? false;
   const [isSubmitting, setIsSubmitting] = useState(false);
   const newEntries = buildProjectEntries(reader, project, today);
+  // Creating an entry that the user deleted does not restore it.
+  const newEntryCount = useUnusedIdCount(newEntries.map(({ id }) => id));
 
   // Two mutations, so that a refusal of the entries cannot block the status. The entries go
   // first, so that an interruption leaves a project that can be completed again.
   const completeProject = async (): Promise<void> => {
     setIsSubmitting(true);
+    // The last phase's Undo would otherwise leave a completed project with an unfinished phase.
+    hideToast();
     if (await commitEntries(newEntries)) {
       await commit(buildProjectCompletion(reader, project.id, clock.now()));
     }
@@ -46,7 +51,7 @@ export function useProjectCompletion(project: Project): ProjectCompletion {
     ...reviewCompletion(reader, project.id),
     canComplete: canEdit && canCompleteProject(reader, project),
     unfinishedPhaseCount: countUnfinishedPhases(reader, project.id),
-    newEntryCount: newEntries.length,
+    newEntryCount,
     isSubmitting,
     completeProject,
   };

@@ -1,9 +1,11 @@
 import { act, cleanup } from '@testing-library/react-native';
 
+import { deleteRow } from '@/shared/domain/changes';
 import { resetDownloadedData } from '@/shared/sync';
 
 import { buildRow, renderHookWithHome, TEST_HOME_ID, TEST_USER_ID } from '../../../../dev/testing';
 import type { TestDevice, TestHomeOptions } from '../../../../dev/testing/testDevice';
+import { deriveEntryId } from '../domain/recordSources';
 import { useCompletionActions } from '../hooks/useCompletionActions';
 import { useProjectCompletion } from '../hooks/useProjectCompletion';
 
@@ -35,6 +37,17 @@ it('archives the files of the project', async () => {
   const device = await completeProject();
 
   expect(device.reader.getRow('fileDoc', FILE.id)?.archived).toBe(true);
+});
+
+it('does not count a deleted entry as new', async () => {
+  const entry = buildRow('recordEntry', { id: deriveEntryId(PROJECT.id, ROWS.item[0].id) });
+  const { result, device } = await renderHookWithHome(() => useProjectCompletion(PROJECT), {
+    rows: { ...ROWS, recordEntry: [entry] },
+  });
+
+  await act(() => device.commit([deleteRow('recordEntry', entry.id)]));
+
+  expect(result.current.newEntryCount).toBe(1);
 });
 
 describe('on the free plan', () => {

@@ -33,6 +33,11 @@ export function useRowsBy<Entity extends EntityName, Field extends keyof Row<Ent
   return useReaderValue(reader => reader.listRowsBy(entity, field, value));
 }
 
+/** Counts the `ids` that no row has, not even a deleted one. */
+export function useUnusedIdCount(ids: readonly string[]): number {
+  return useLocalHome(home => ids.filter(id => !home?.findStoredRow(id)).length);
+}
+
 export function useRowSyncState(id: string): RowSyncState {
   return useLocalHome(home => home?.getRowSyncState(id) ?? 'synced');
 }

@@ -37,7 +37,7 @@ export function ChecklistTab({ projectId }: { projectId: string }): ReactNode {
 
   const renderEntry = ({ item: entry }: { item: ChecklistEntry }): ReactElement =>
     entry.type === 'phase' ? (
-      <ChecklistPhaseHeader phase={entry.phase} />
+      <ChecklistPhaseHeader phase={entry.phase} canInstallAll={isEditable && filter === 'all'} />
     ) : (
       <ChecklistItemRow
         item={entry.item}
