@@ -19,6 +19,7 @@ from newel.app import create_app
 from newel.bootstrap import open_context
 from newel.mailbox.smtp import start_smtp_server
 from newel.ports import Ports
+from newel.processes import KEEP_ALIVE_TIMEOUT_SECONDS
 from newel.worker import run_worker
 
 SHUTDOWN_TIMEOUT_SECONDS = 2
@@ -50,6 +51,7 @@ async def run_servers(settings: DevSettings) -> None:
         host=settings.api_host,
         port=settings.api_port,
         log_level="warning",
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
 
