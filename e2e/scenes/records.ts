@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { updateRow } from '@/shared/domain/changes';
+import { createRow, updateRow } from '@/shared/domain/changes';
+import { createId } from '@/shared/domain/ids';
 
 import { addEntry, openCompletion, openNewEntryForm, openRecords } from '../support/records';
 import type { Scene } from '../support/scene';
@@ -49,6 +50,25 @@ export const scenes: Scene[] = [
       await openRecords(page);
       await page.getByRole('button', { name: /^All \d+ purchases/ }).click();
       await page.getByRole('button', { name: /^Vanity enamel/ }).waitFor();
+    },
+  },
+  {
+    name: 'products',
+    user: { home: 'empty' },
+    prepare: ({ home }) =>
+      home.commit(
+        Array.from({ length: 13 }, (_, index) =>
+          createRow('recordEntry', createId(), {
+            kind: 'purchase',
+            name: `Window ${index + 1}`,
+            warrantyUntil: '2040-06-01',
+          }),
+        ),
+      ),
+    async open({ page }) {
+      await openRecords(page);
+      await page.getByRole('button', { name: /^See all 13/ }).click();
+      await page.getByRole('button', { name: 'Back' }).waitFor();
     },
   },
   {

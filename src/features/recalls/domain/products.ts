@@ -38,6 +38,13 @@ function isRepresentedByEntry(reader: HomeReader, item: Item): boolean {
   return isSameModel(item, entry) || !project || !isProjectOpen(project);
 }
 
+/** True for an item that its closed project only planned: never ordered, and without a model. */
+function isAbandoned(reader: HomeReader, item: Item): boolean {
+  const project = reader.getRow('project', item.projectId);
+  const isProjectClosed = project !== undefined && !isProjectOpen(project);
+  return isProjectClosed && item.status === 'to_order' && item.modelNumber === null;
+}
+
 function listMatchingProducts(
   reader: HomeReader,
   isMatch: (product: Product) => boolean,
@@ -46,7 +53,7 @@ function listMatchingProducts(
   const items = reader
     .listRows('item')
     .filter(isMatch)
-    .filter(item => !isRepresentedByEntry(reader, item));
+    .filter(item => !isRepresentedByEntry(reader, item) && !isAbandoned(reader, item));
   return [...entries, ...items].sort((first, second) => first.name.localeCompare(second.name));
 }
 
