@@ -85,6 +85,7 @@ def ports(clock, mail_sender, storage, push_sender):
 async def context(settings, ports, engine):
     context = replace(create_context(settings, ports), engine=engine)
     yield context
+    await context.notice_publisher.drain()
     async for key in context.redis.scan_iter(f"{settings.redis_namespace}:*", count=10_000):
         await context.redis.delete(key)
     await context.redis.aclose(close_connection_pool=True)

@@ -2,11 +2,13 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 from typing import TYPE_CHECKING
 
 from arq import ArqRedis
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from newel.live.publisher import NoticePublisher
 from newel.ports import Ports
 from newel.settings import Settings
 
@@ -30,6 +32,11 @@ class AppContext:
     def notice_channel(self) -> str:
         return f"{self.settings.redis_namespace}:notices"
 
+    @cached_property
+    def notice_publisher(self) -> NoticePublisher:
+        return NoticePublisher(self.redis, self.notice_channel)
+
     async def close(self) -> None:
+        await self.notice_publisher.drain()
         await self.redis.aclose(close_connection_pool=True)
         await self.engine.dispose()

@@ -79,8 +79,7 @@ class Transaction:
 
     def publish(self, notice: Notice) -> None:
         """Send `notice` to the connected devices that it concerns, after the commit."""
-        redis, channel = self.context.redis, self.context.notice_channel
-        self.run_after_commit(lambda: redis.publish(channel, notice.model_dump_json()))
+        self.run_after_commit(lambda: self.context.notice_publisher.publish(notice))
 
     async def _close_session(self) -> None:
         if self._session is not None:

@@ -9,7 +9,7 @@ from websockets.asyncio.client import connect
 from websockets.exceptions import ConnectionClosed
 
 from newel.app import create_app
-from newel.live.notices import MailboxNotice
+from newel.live.notices import HomeNotice, MailboxNotice
 from newel.members.models import Role
 from newel.transaction import open_transaction
 from tests.support.servers import serve_app
@@ -71,6 +71,15 @@ async def test_edit_is_announced_without_its_data(owner, connect_device):
         "homeId": str(owner.home_id),
         "revision": 2,
     }
+
+
+async def test_every_notice_of_a_batch_is_delivered(owner, context, connect_device):
+    socket = await connect_device(owner)
+
+    for revision in (2, 3):
+        await context.notice_publisher.publish(HomeNotice(home_id=owner.home_id, revision=revision))
+
+    assert [(await receive_json(socket))["revision"] for _ in range(2)] == [2, 3]
 
 
 async def test_edit_in_another_home_is_not_announced(

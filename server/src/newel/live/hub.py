@@ -80,7 +80,8 @@ class NoticeHub:
                 elif message["type"] == "subscribe":
                     self._is_subscribed.set()
                 elif message["type"] == "message":
-                    self._dispatch(message["data"])
+                    for payload in message["data"].splitlines():
+                        self._dispatch(payload)
 
     def _dispatch(self, payload: bytes) -> None:
         try:
