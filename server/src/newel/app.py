@@ -32,6 +32,8 @@ from newel.users import router as users
 
 # A route that takes more sets its own `max_body_size`.
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
+# Above the objects of one page of rows, which reference counting frees without a collection.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 # Routes are matched in this order, so the most frequent come first.
 _ROUTER_MODULES = (
@@ -87,6 +89,7 @@ async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Schemas and modules live as long as the process, so spare each collection from scanning them.
     gc.collect()
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     try:
         async with app.state.notice_hub.run_in_background():
             yield

@@ -5,7 +5,7 @@ from typing import Annotated
 from uuid import UUID
 
 from sqlalchemy import BigInteger
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.dialects.postgresql import JSON
 from sqlmodel import Field
 
 from newel.fields import Instant
@@ -18,7 +18,8 @@ class SyncedRow(TableModel):
     revision: int = Field(sa_type=BigInteger)
     deleted_at: Instant | None = None
     # Milliseconds since the epoch of each field's latest write, by the field's wire name.
-    timestamps: Annotated[dict[str, int], Field(sa_type=JSONB)]
+    # Stored as text instead of JSONB, so that a pull forwards it without any conversion.
+    timestamps: Annotated[dict[str, int], Field(sa_type=JSON)]
 
 
 class AppliedMutation(TableModel, table=True):

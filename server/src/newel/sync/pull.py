@@ -12,7 +12,7 @@ from newel.compiled_query import CompiledQuery
 from newel.entities import ENTITIES
 from newel.sync.entity import Entity, Row
 from newel.sync.head import HomeHead
-from newel.sync.serialization import serialize_records, serialize_rows
+from newel.sync.serialization import select_wire_columns, serialize_records, serialize_rows
 from newel.transaction import Transaction
 
 PAGE_ROW_COUNT = 1_000
@@ -91,7 +91,7 @@ def _build_range_condition(entity: Entity) -> ColumnElement[Any]:
 
 @cache
 def _build_rows_query(entity: Entity) -> CompiledQuery:
-    return CompiledQuery(entity.select_rows.where(_build_range_condition(entity)))
+    return CompiledQuery(select_wire_columns(entity).where(_build_range_condition(entity)))
 
 
 @lru_cache(maxsize=256)

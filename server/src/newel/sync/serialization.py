@@ -5,6 +5,7 @@ from typing import Any
 import orjson
 from asyncpg import Record
 from fastapi import Response
+from sqlalchemy import Select, Text, cast, select
 
 from newel.access.home_access import HomeAccess
 from newel.access.reads import filter_readable_rows
@@ -23,10 +24,23 @@ def serialize_rows(access: HomeAccess, rows: dict[Entity, list[Row]]) -> dict[st
     return serialized
 
 
+def select_wire_columns(entity: Entity) -> Select[Any]:
+    """Select the columns of `entity.select_rows`, with `timestamps` left as JSON text."""
+    columns = entity.select_rows.selected_columns
+    return select(*(cast(c, Text) if c is columns.timestamps else c for c in columns))
+
+
 def serialize_records(entity: Entity, records: list[Record]) -> list[Row]:
-    """Return every field of `records`, which `entity.select_rows` selected, by its wire name."""
-    wire_names = tuple(entity.wire_names.values())
-    return [dict(zip(wire_names, record, strict=True)) for record in records]
+    """Return every field of `records`, which `select_wire_columns` selected, by its wire name."""
+    # Filling a copy is faster than growing a new dict.
+    empty_row = dict.fromkeys(entity.wire_names.values())
+    rows = []
+    for record in records:
+        row = empty_row.copy()
+        row.update(zip(empty_row, record, strict=True))
+        row["timestamps"] = orjson.Fragment(record["timestamps"])
+        rows.append(row)
+    return rows
 
 
 def build_json_response(body: dict[str, Any]) -> Response:
