@@ -1,6 +1,6 @@
 """The connection to PostgreSQL."""
 
-import orjson
+import msgspec
 from sqlalchemy import URL, event, make_url
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -19,8 +19,7 @@ def build_driver_url(database_url: str) -> URL:
 
 
 def encode_json(value: object) -> str:
-    # `default` encodes asyncpg's subclass of UUID, which orjson does not recognize.
-    return orjson.dumps(value, default=str).decode()
+    return msgspec.json.encode(value).decode()
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
@@ -33,7 +32,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         # Parameters are personal data, and exceptions are logged.
         hide_parameters=True,
         json_serializer=encode_json,
-        json_deserializer=orjson.loads,
+        json_deserializer=msgspec.json.decode,
     )
     event.listen(engine.sync_engine, "checkout", _refuse_closed_connection)
     return engine

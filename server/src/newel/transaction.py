@@ -58,8 +58,7 @@ class Transaction:
         if isinstance(statement, CompiledQuery):
             return [dict(row.items()) for row in await self.run_query(statement, parameters or {})]
         result = await self.execute(statement, parameters)
-        # SQLAlchemy's column names are a subclass of `str`, which orjson refuses as keys.
-        names = [str(name) for name in result.keys()]  # noqa: SIM118
+        names = list(result.keys())
         return [dict(zip(names, row, strict=True)) for row in result.all()]
 
     async def flush(self) -> None:

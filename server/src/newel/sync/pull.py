@@ -1,9 +1,11 @@
 """Reads the rows that changed after a revision."""
 
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache, lru_cache
 from typing import Any
 
+from msgspec import Struct
 from sqlalchemy import ColumnElement, and_, bindparam, select, union_all
 
 from newel.access.home_access import HomeAccess
@@ -21,7 +23,7 @@ PAGE_ROW_COUNT = 1_000
 @dataclass(frozen=True, slots=True)
 class Page:
     # In the shape of `EntityRows`.
-    rows: dict[str, list[Row]]
+    rows: Mapping[str, Sequence[Row | Struct]]
     revision: int
     has_more: bool = False
     is_snapshot: bool = False

@@ -1,8 +1,9 @@
 """Encodes rows for the wire. They are already valid, so they skip the response models."""
 
+from functools import cache
 from typing import Any
 
-import orjson
+import msgspec
 from asyncpg import Record
 from fastapi import Response
 from sqlalchemy import Select, Text, cast, select
@@ -30,20 +31,20 @@ def select_wire_columns(entity: Entity) -> Select[Any]:
     return select(*(cast(c, Text) if c is columns.timestamps else c for c in columns))
 
 
-def serialize_records(entity: Entity, records: list[Record]) -> list[Row]:
+def serialize_records(entity: Entity, records: list[Record]) -> list[msgspec.Struct]:
     """Return every field of `records`, which `select_wire_columns` selected, by its wire name."""
-    # Filling a copy is faster than growing a new dict.
-    empty_row = dict.fromkeys(entity.wire_names.values())
-    rows = []
-    for record in records:
-        row = empty_row.copy()
-        row.update(zip(empty_row, record, strict=True))
-        row["timestamps"] = orjson.Fragment(record["timestamps"])
-        rows.append(row)
+    row_type = _define_wire_row(entity)
+    rows = [row_type(*record) for record in records]
+    for row in rows:
+        row.timestamps = msgspec.Raw(row.timestamps)
     return rows
 
 
 def build_json_response(body: dict[str, Any]) -> Response:
-    # `default` encodes asyncpg's subclass of UUID, which orjson does not recognize.
-    content = orjson.dumps(body, default=str, option=orjson.OPT_UTC_Z)
-    return Response(content, media_type="application/json")
+    return Response(msgspec.json.encode(body), media_type="application/json")
+
+
+@cache
+def _define_wire_row(entity: Entity) -> type[Any]:
+    """Define a struct of the wire fields of `entity`, which is built faster than a dict."""
+    return msgspec.defstruct(entity.name, entity.wire_names.values())
