@@ -217,9 +217,8 @@ test('an item named <script> is text in the report', async ({ page, device, cont
 });
 
 test('the archive of a lapsed home has the bytes of an uploaded file', async ({ page, device }) => {
-  await device.launch(await createUser({ home: 'demo', plan: 'lapsed', today: TODAY }), {
-    today: TODAY,
-  });
+  const user = await createUser({ home: 'demo', plan: 'lapsed', today: TODAY, hasPinPhotos: true });
+  await device.launch(user, { today: TODAY });
   await openExport(page);
 
   const entries = unzipSync(await readSharedFile(page, 'Create archive'));
