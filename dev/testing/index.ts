@@ -10,5 +10,5 @@ afterEach(async () => {
 });
 
 export { renderHookWithHome, renderWithHome } from './render';
-export { buildRow, createHomeReader, TEST_HOME_ID, TEST_USER_ID } from './rows';
+export { buildRow, TEST_HOME_ID, TEST_USER_ID } from './rows';
 export { createTestApi, startTestDevice, TEST_EMAIL } from './testDevice';

@@ -25,7 +25,7 @@ export {
   type ChecklistCsvRow,
   type ChecklistCsvValues,
 } from './domain/checklistCsv';
-export { ITEM_CATEGORIES, ITEM_STATUSES } from './domain/itemOptions';
+export { ITEM_CATEGORIES } from './domain/itemOptions';
 export { isInTransit } from './domain/itemSignal';
 export { canHavePaintColor, NO_PAINT, type PaintFields } from './domain/paintColor';
 export { DEFAULT_UNIT, isImpliedQuantity } from './domain/quantityUnits';

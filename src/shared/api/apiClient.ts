@@ -6,7 +6,7 @@ import type { Connectivity } from '@/shared/ports';
 import { ApiError, hasErrorStatus, toApiError } from './apiError';
 import type { ApiClient, HttpMethod, TransferOptions } from './apiTypes';
 
-export const DEFAULT_TIMEOUT_MS = 10_000;
+const DEFAULT_TIMEOUT_MS = 10_000;
 
 export interface ApiClientOptions {
   apiUrl: string;

@@ -1,5 +1,5 @@
 export { createApiClient } from './apiClient';
-export { ApiError, classifyRequestFailure, hasErrorCode, hasErrorStatus } from './apiError';
+export { ApiError, hasErrorCode, hasErrorStatus } from './apiError';
 export type { ApiClient, Schemas } from './apiTypes';
 export { createQueryClient, createStoredQueryCache } from './queryCache';
 export type { StoredQueryCache } from './queryCache';

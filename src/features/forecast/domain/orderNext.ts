@@ -27,7 +27,7 @@ export interface OrderNextEntry {
   readonly waitingCost: WaitingCost;
 }
 
-export function computeWaitingCost(
+function computeWaitingCost(
   schedule: Schedule,
   item: Pick<Item, 'isBlocking'>,
   timing: OrderTiming,

@@ -10,7 +10,7 @@ import { buildNoteSave } from '../application/buildNoteSave';
 import { NoteDraft, type NoteDraftState } from '../application/noteDraft';
 
 /** While editing, a remote body waits this long for a keystroke before it replaces the text. */
-export const REMOTE_BODY_DELAY_MS = 3000;
+const REMOTE_BODY_DELAY_MS = 3000;
 
 /** Binds a draft to the stored note, and saves it on backgrounding and on leaving the screen. */
 export function useNoteDraft(

@@ -29,7 +29,7 @@ interface PaintInput {
 }
 
 /** Rounds up after removing floating-point error, so 110.00000000000001 gives 110 and not 111. */
-export function roundUp(value: number, decimalCount = 0): number {
+function roundUp(value: number, decimalCount = 0): number {
   const scale = 10 ** decimalCount;
   return Math.ceil(roundTo(value * scale, SIGNIFICANT_DECIMAL_COUNT)) / scale;
 }

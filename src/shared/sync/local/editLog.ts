@@ -13,7 +13,7 @@ import {
 import { buildKey, filterKeys } from './storageKeys';
 import { outboxEntrySchema, parseStoredEdits, stampedChangeSchema } from './storedEdits';
 
-export const MAX_CHANGES_PER_MUTATION = 500;
+const MAX_CHANGES_PER_MUTATION = 500;
 
 function listRowIds(entries: readonly OutboxEntry[]): string[] {
   return entries.flatMap(entry => entry.changes.map(change => change.id));
