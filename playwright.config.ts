@@ -28,7 +28,8 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Phones draw text unhinted, and hinting would change where lines wrap.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
     contextOptions: { reducedMotion: 'reduce' },
   },
   projects: [

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/shared/ports';
+import { useHomes } from '@/shared/sync';
 import { Banner, CardList, Section, SwitchRow } from '@/shared/ui';
 
 import { NOTIFICATION_CATEGORIES } from '../domain/categories';
@@ -16,6 +17,10 @@ export function NotificationSettingsSection(): ReactNode {
   const { permission, requestPermission } = useNotificationPermission();
   const mutedCategories = useMutedCategories();
   const setCategoryMuted = useSetCategoryMuted();
+  const homes = useHomes();
+  // The other categories concern rows that a contractor never receives.
+  const isOnlyContractor = homes.length > 0 && homes.every(home => home.role === 'contractor');
+  const categories = isOnlyContractor ? (['schedule'] as const) : NOTIFICATION_CATEGORIES;
 
   return (
     <Section title={t('title')}>
@@ -38,7 +43,7 @@ export function NotificationSettingsSection(): ReactNode {
         />
       )}
       <CardList>
-        {NOTIFICATION_CATEGORIES.map(category => (
+        {categories.map(category => (
           <SwitchRow
             key={category}
             label={t(`category.${category}.label`)}

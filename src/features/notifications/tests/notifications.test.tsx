@@ -175,3 +175,10 @@ describe('push', () => {
     expect(device.services.notifications.listShown()).toHaveLength(1);
   });
 });
+
+test('a contractor has only the schedule switch', async () => {
+  await renderWithHome(<NotificationSettingsSection />, { role: 'contractor' });
+  await flushTasks();
+
+  expect(screen.getAllByRole('switch')).toEqual([screen.getByLabelText('Deliveries and schedule')]);
+});

@@ -6,11 +6,11 @@ import { useRows, useRowsBy } from '@/shared/sync';
 import { sortByLatestChange } from '../domain/proposals';
 import { ProposalCard } from './ProposalCard';
 
-/** A card for each proposal that waits for a homeowner, in `projectId` or in every open project. */
+/** A card for each proposal that waits for a homeowner, in every open project or only `projectId`. */
 export function PendingProposals({ projectId }: { projectId?: string }): ReactNode {
   const proposals = useRowsBy('dateProposal', 'status', 'pending');
-  const projects = useRows('project').filter(project =>
-    projectId ? project.id === projectId : isProjectOpen(project),
+  const projects = useRows('project').filter(
+    project => isProjectOpen(project) && (!projectId || project.id === projectId),
   );
 
   return projects.flatMap(project =>

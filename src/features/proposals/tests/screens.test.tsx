@@ -104,3 +104,15 @@ describe('the proposal form', () => {
     ]);
   });
 });
+
+test('an archived project offers no proposal to decide', async () => {
+  await renderWithHome(<PendingProposals projectId={projectId} />, {
+    rows: {
+      ...rows,
+      project: [{ ...project, status: 'archived' }],
+      dateProposal: [buildProposal('2027-01-22', '2027-01-28')],
+    },
+  });
+
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});

@@ -30,7 +30,7 @@ export function SegmentedControl<Value>({
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-md border px-3',
+                'grow items-center justify-center rounded-md border px-2',
                 isSelected ? 'border-border bg-raised' : 'border-transparent',
               )}
             >
