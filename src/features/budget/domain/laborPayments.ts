@@ -21,9 +21,10 @@ export interface ScheduledPayment {
 const NO_DUE_DATE = '9999';
 
 function compareDueDates(first: ScheduledPayment, second: ScheduledPayment): number {
-  const getSortKey = ({ dueDate, payment }: ScheduledPayment): string =>
-    `${dueDate ?? NO_DUE_DATE} ${payment.id}`;
-  return getSortKey(first) < getSortKey(second) ? -1 : 1;
+  const firstDate = first.dueDate ?? NO_DUE_DATE;
+  const secondDate = second.dueDate ?? NO_DUE_DATE;
+  if (firstDate === secondDate) return first.payment.id < second.payment.id ? -1 : 1;
+  return firstDate < secondDate ? -1 : 1;
 }
 
 /** A refund lowers the estimate, and counts here as lowering the schedule too. */

@@ -27,6 +27,7 @@ const NO_LIMITS: PlanLimits = { canUseBudget: true, readOnlyProjectIds: [] };
 function listOrderDeadlines(
   reader: HomeReader,
   today: CalendarDate,
+  lastDate: CalendarDate,
   limits: PlanLimits,
 ): Deadline[] {
   return reader
@@ -34,10 +35,13 @@ function listOrderDeadlines(
     .filter(project => isProjectOpen(project) && !limits.readOnlyProjectIds.includes(project.id))
     .flatMap(project => {
       const getOrderTiming = createOrderTimingLookup(readSchedule(reader, project), today);
-      return reader.listRowsBy('item', 'projectId', project.id).flatMap(item => {
-        const timing = item.status === 'to_order' ? getOrderTiming(item) : null;
-        return timing ? { name: item.name, date: timing.orderByDate } : [];
-      });
+      return reader
+        .listRowsBy('item', 'projectId', project.id)
+        .filter(item => item.status === 'to_order')
+        .flatMap(item => {
+          const date = getOrderTiming(item)?.orderByDate;
+          return date && date <= lastDate ? { name: item.name, date } : [];
+        });
     })
     .sort((first, second) => Number(first.date > second.date) - Number(first.date < second.date));
 }
@@ -56,12 +60,14 @@ export function listDigests(
   dayCount: number,
   limits = NO_LIMITS,
 ): Digest[] {
-  const orders = listOrderDeadlines(reader, today, limits);
+  const getLastDate = (dayIndex: number): CalendarDate =>
+    addDays(today, dayIndex + NOTICE_DAY_COUNT);
+  const orders = listOrderDeadlines(reader, today, getLastDate(dayCount - 1), limits);
   const payments = (limits.canUseBudget ? listUpcomingPayments(reader) : []).flatMap(
     ({ entry, dueDate }) => (dueDate ? { name: entry.name, date: dueDate } : []),
   );
   return Array.from({ length: dayCount }, (_, dayIndex) => {
-    const lastDate = addDays(today, dayIndex + NOTICE_DAY_COUNT);
+    const lastDate = getLastDate(dayIndex);
     return {
       date: addDays(today, dayIndex),
       orders: listNamesDueBy(orders, lastDate),

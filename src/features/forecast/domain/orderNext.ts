@@ -9,6 +9,7 @@ import { addDays, type CalendarDate } from '@/shared/domain/calendarDate';
 import { sumBy } from '@/shared/domain/decimal';
 import type { Item, Project } from '@/shared/domain/entities';
 import type { HomeReader } from '@/shared/domain/homeReader';
+import { memoize } from '@/shared/domain/memoize';
 
 export const ORDER_NEXT_WINDOW_DAYS = 14;
 
@@ -27,14 +28,7 @@ export interface OrderNextEntry {
   readonly waitingCost: WaitingCost;
 }
 
-function computeWaitingCost(
-  schedule: Schedule,
-  item: Pick<Item, 'isBlocking'>,
-  timing: OrderTiming,
-): WaitingCost {
-  if (!item.isBlocking) {
-    return { kind: 'notBlocking' };
-  }
+function computeWaitingCost(schedule: Schedule, timing: OrderTiming): WaitingCost {
   if (timing.phase.status !== 'pending') {
     return { kind: 'phaseStarted' };
   }
@@ -53,12 +47,18 @@ function listProjectEntries(
 ): OrderNextEntry[] {
   const schedule = readSchedule(reader, project);
   const getOrderTiming = createOrderTimingLookup(schedule, today);
-  return reader.listRowsBy('item', 'projectId', project.id).flatMap(item => {
+  const getWaitingCost = memoize((timing: OrderTiming) => computeWaitingCost(schedule, timing));
+  const entries: OrderNextEntry[] = [];
+  for (const item of reader.listRowsBy('item', 'projectId', project.id)) {
     const timing = item.status === 'to_order' ? getOrderTiming(item) : null;
-    return timing && timing.daysUntilOrderBy <= ORDER_NEXT_WINDOW_DAYS
-      ? { item, project, timing, waitingCost: computeWaitingCost(schedule, item, timing) }
-      : [];
-  });
+    if (timing && timing.daysUntilOrderBy <= ORDER_NEXT_WINDOW_DAYS) {
+      const waitingCost: WaitingCost = item.isBlocking
+        ? getWaitingCost(timing)
+        : { kind: 'notBlocking' };
+      entries.push({ item, project, timing, waitingCost });
+    }
+  }
+  return entries;
 }
 
 /** Lists the open projects' items that are late or due soon, by date and then longest lead time. */
